@@ -9,6 +9,7 @@ export * from './deadlines';
 export * from './inviteCodes';
 export * from './limits';
 export * from './permissions';
+export * from './quietHours';
 export * from './reminders';
 export * from './seasons';
 export * from './series';

@@ -1,0 +1,3 @@
+export function imageUrl(imageId: string | null): string | null {
+  return imageId === null ? null : `/images/${imageId}`;
+}

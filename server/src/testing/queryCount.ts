@@ -1,0 +1,13 @@
+import pg from 'pg';
+import { vi } from 'vitest';
+
+/** How many statements reach the database while `action` runs. */
+export async function countQueries(action: () => Promise<unknown>): Promise<number> {
+  const spy = vi.spyOn(pg.Client.prototype, 'query');
+  try {
+    await action();
+    return spy.mock.calls.length;
+  } finally {
+    spy.mockRestore();
+  }
+}
