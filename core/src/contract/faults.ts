@@ -31,6 +31,7 @@ const FAULT_TEXTS = {
   nobody_chosen: 'needs at least one person',
   not_a_child: 'belongs to someone who is 16 or older and needs their own account',
   has_account: 'belongs to a member who already has an account',
+  already_member: 'is for someone who is not in the team yet, and you already are',
   needs_account: 'needs a member with an account',
   profile_incomplete: 'needs a name and a birthday in your profile first',
   seasons_overlap: 'overlaps another season',

@@ -162,7 +162,8 @@ export interface Tables {
     source: Relation | null;
     reason: string | null;
     version: Generated<number>;
-    opId: string | null;
+    /** The write that made this version, and later ones that were accepted because they said the same. */
+    opIds: Generated<string[]>;
     answeredBy: string | null;
     updatedAt: Instant | null;
     /** An absence that overlaps the event, also under an explicit answer. Only `reconcileAbsences` sets it. */

@@ -1,6 +1,8 @@
+import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { type DatabaseEngine, openDatabase } from '../db/engine/openDatabase';
 import { migrate } from '../db/migrate';
+import { LIVE_CHANNEL } from '../live/announcer';
 import { IN_MEMORY } from '../settings';
 
 const serverUrl = process.env.TEST_DATABASE_URL;
@@ -23,7 +25,14 @@ async function open(): Promise<DatabaseEngine> {
   const databaseUrl = serverUrl === undefined ? null : await createDatabase(serverUrl, name);
   const engine = await openDatabase({ databaseUrl, dataDir: IN_MEMORY });
   await migrate(engine.pool);
-  return engine;
+  // Every server that a test builds would otherwise hold a connection of its own to the end of the run.
+  const broadcasts = new EventEmitter().setMaxListeners(0);
+  await engine.listen(
+    LIVE_CHANNEL,
+    (payload) => broadcasts.emit(LIVE_CHANNEL, payload),
+    () => undefined,
+  );
+  return { ...engine, listen: async (channel, onPayload) => void broadcasts.on(channel, onPayload) };
 }
 
 let opening: Promise<DatabaseEngine> | undefined;

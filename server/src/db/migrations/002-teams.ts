@@ -24,10 +24,10 @@ create table members (
   role text not null default 'player' check (role in ('coach', 'player')),
   active boolean not null default true,
   barred boolean not null default false,
-  joined_at timestamptz not null,
-  unique (user_id, team_id)
+  joined_at timestamptz not null
 );
 create index on members (team_id);
+create index on members (user_id, team_id);
 
 create table guardian_links (
   team_id uuid not null references teams on delete cascade,
@@ -75,6 +75,7 @@ create index on images (user_id);
 alter table users add foreign key (photo_id) references images on delete set null;
 alter table teams add foreign key (logo_id) references images on delete set null;
 alter table members add foreign key (photo_id) references images on delete set null;
+create index on members (photo_id) where photo_id is not null;
 
 create table seasons (
   id uuid primary key,

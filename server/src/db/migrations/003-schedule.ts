@@ -34,6 +34,7 @@ create table events (
 );
 create index on events (team_id, starts_at, id);
 create index on events (series_id);
+create index on events (coalesce(deadline_at, starts_at)) where auto_reminded_at is null;
 
 create table absences (
   id uuid primary key,
@@ -56,7 +57,7 @@ create table answers (
   source text check (source in ('self', 'parent', 'coach')),
   reason text,
   version int not null default 0,
-  op_id text,
+  op_ids text[] not null default '{}',
   answered_by uuid,
   updated_at timestamptz,
   absence_id uuid,

@@ -8,6 +8,7 @@ import type { Tables } from '../../db/tables';
 import type { Write } from '../../db/transact';
 import { newInviteCode } from '../../services/secrets';
 import { requireProfile } from '../accounts/users';
+import { redateEvents } from '../events/eventStore';
 import { viewTeam } from './teamViews';
 
 export async function createTeam(write: Write, userId: string, input: TeamInput): Promise<Team> {
@@ -43,6 +44,7 @@ export async function changeTeam(write: TeamWrite, change: Updateable<Tables['te
 
 export async function updateTeam(write: TeamWrite, patch: TeamPatch): Promise<Team> {
   const changed = await changeTeam(write, patch);
+  if (changed.team.timeZone !== write.team.timeZone) await redateEvents(changed);
   return viewTeam(changed);
 }
 
