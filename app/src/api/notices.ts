@@ -1,0 +1,7 @@
+import type { List, Notice } from '@attendance/core/contract';
+import { request } from './http';
+
+export const fetchNotices = (cursor?: string): Promise<List<Notice>> =>
+  request('GET', '/me/notices', { params: { cursor } });
+
+export const markNoticesRead = (): Promise<void> => request('POST', '/me/notices/read');

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADIUS } from '../../theme/metrics';
+import type { Tone } from '../../theme/palettes';
+import { usePalette } from '../../theme/usePalette';
+import { Glyph, type GlyphName } from './Glyph';
+import { Column, Row } from './Layout';
+import { Words } from './Words';
+
+interface CalloutProps {
+  text: string;
+  /** `out` is an error, and is announced at once. */
+  tone?: Tone;
+  icon?: GlyphName;
+  /** From edge to edge, under the top band. */
+  flush?: boolean;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  box: { padding: 12, borderRadius: RADIUS.inset },
+  flush: { paddingHorizontal: 16, paddingVertical: 8 },
+});
+
+export function Callout({ text, tone = 'accent', icon, flush, children }: CalloutProps): ReactNode {
+  const { wash, ink } = usePalette()[tone];
+  const failed = tone === 'out';
+  return (
+    <Column gap={8} style={[flush ? styles.flush : styles.box, { backgroundColor: wash }]}>
+      <Row role={failed ? 'alert' : 'status'}>
+        <Glyph name={icon ?? (failed ? 'alert-circle-outline' : 'information-outline')} color={ink} />
+        <Words look="detail">{text}</Words>
+      </Row>
+      {children ? <Row wrap>{children}</Row> : null}
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideToast, useToasts } from '../../stores/toasts';
+import { COLUMN_WIDTH, RADIUS } from '../../theme/metrics';
+import { themedStyles } from '../../theme/usePalette';
+import { GlyphButton } from '../kit/GlyphButton';
+import { Row } from '../kit/Layout';
+import { Tappable } from '../kit/Tappable';
+import { Words } from '../kit/Words';
+
+const SHOWN_MS = 6000;
+
+const useStyles = themedStyles((palette) => ({
+  lane: { position: 'absolute', left: 8, right: 8, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - 16,
+    paddingLeft: 14,
+    paddingVertical: 4,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.toast,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.3)',
+  },
+  failed: { backgroundColor: palette.out.fill },
+  text: { flexGrow: 1, flexBasis: 96, paddingVertical: 4 },
+  action: { justifyContent: 'center', paddingHorizontal: 8 },
+  actionText: { textDecorationLine: 'underline' },
+}));
+
+export function ToastBar(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + 6;
+  const toast = useToasts((toasts) => toasts.toast);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(hideToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={[styles.lane, { top }]}>
+      {toast && (
+        <Row gap={0} style={[styles.toast, toast.failed && styles.failed]}>
+          <Row grow wrap gap={0}>
+            <Words look="detail" ink="onFill" style={styles.text}>
+              {toast.text}
+            </Words>
+            <Row gap={0}>
+              {toast.actions?.map(({ label, onPress }) => (
+                <Tappable
+                  key={label}
+                  style={styles.action}
+                  onPress={() => {
+                    hideToast();
+                    onPress();
+                  }}
+                >
+                  <Words look="label" ink="onFill" style={styles.actionText}>
+                    {label}
+                  </Words>
+                </Tappable>
+              ))}
+            </Row>
+          </Row>
+          <GlyphButton icon="close" ink="onFill" label={t('common.dismiss')} onPress={hideToast} />
+        </Row>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Checked, FieldFaults } from '@attendance/core/contract';
+import { useForm, useStore } from '@tanstack/react-form';
+import { t } from 'i18next';
+import { useRef, useState } from 'react';
+import { refusalOf } from '../api/failure';
+import { describeFailure, describeFault } from '../i18n/failures';
+import { refresh } from '../queries/queryClient';
+
+interface FormSetup<Values, Input, Result> {
+  defaultValues: Values;
+  /** Turns what was typed into the request, with `checkInput` and the contract's schema. */
+  check(values: Values): Checked<Input>;
+  /** Resolves with null when the user backed out of a question, which leaves the form as it is. */
+  save(input: Input, values: Values): Promise<Result | null>;
+  onSaved?(result: Result): void;
+  /** The form's field for a field of the request, where their names differ. */
+  fieldNames?: Record<string, keyof Values & string>;
+}
+
+export interface CheckedForm<Values> {
+  values: Values;
+  change(changes: Partial<Values>): void;
+  /** The props for a field of the kit. */
+  bind<Name extends keyof Values & string>(
+    name: Name,
+  ): { value: Values[Name]; onChange(value: Values[Name]): void; error: string | null };
+  /** For a nested field, such as `children.0.name`. */
+  errorAt(path: string): string | null;
+  /** Why the last try failed, to show beside the save button. */
+  failure: string | null;
+  submit(): void;
+  saving: boolean;
+  edited: boolean;
+  /** True from a successful save to the next change. */
+  isSaved(): boolean;
+}
+
+/** A form that is checked by the server's own schema, and shows the server's faults beside the same fields. */
+export function useCheckedForm<Values extends object, Input, Result>(
+  setup: FormSetup<Values, Input, Result>,
+): CheckedForm<Values> {
+  const [defaultValues] = useState(setup.defaultValues);
+  const [faults, setFaults] = useState<FieldFaults>({});
+  const [failure, setFailure] = useState<string | null>(null);
+  const saved = useRef(false);
+
+  const showFaults = (found: FieldFaults): void => {
+    const named = Object.entries(found).map(
+      ([field, fault]) => [setup.fieldNames?.[field] ?? field, fault] as const,
+    );
+    const homeless = named.find(([field]) => !((field.split('.')[0] ?? '') in defaultValues));
+    setFaults(Object.fromEntries(named));
+    setFailure(homeless ? describeFault(homeless[1]) : t('common.checkFields'));
+  };
+
+  const form = useForm({
+    defaultValues,
+    onSubmit: async ({ value: values }) => {
+      const checked = setup.check(values);
+      if (checked.faults) return showFaults(checked.faults);
+      setFailure(null);
+      try {
+        const result = await setup.save(checked.value, values);
+        if (result === null) return;
+        saved.current = true;
+        void refresh();
+        setup.onSaved?.(result);
+      } catch (error) {
+        const fields = refusalOf(error)?.fields;
+        if (fields) showFaults(fields);
+        else setFailure(describeFailure(error));
+      }
+    },
+  });
+  const values = useStore(form.store, (state) => state.values);
+  const saving = useStore(form.store, (state) => state.isSubmitting);
+
+  const change = (changes: Partial<Values>): void => {
+    for (const [name, value] of Object.entries(changes)) form.setFieldValue(name as never, value as never);
+    saved.current = false;
+    // A fault between two fields may be mended in either, so all are checked again.
+    const stillFaulty = Object.keys(faults).length > 0 && setup.check({ ...values, ...changes }).faults;
+    if (stillFaulty) return showFaults(stillFaulty);
+    setFaults({});
+    setFailure(null);
+  };
+  const errorAt = (path: string): string | null => (faults[path] ? describeFault(faults[path]) : null);
+
+  return {
+    values,
+    change,
+    bind: (name) => ({
+      value: values[name],
+      onChange: (value) => change({ [name]: value } as unknown as Partial<Values>),
+      error: errorAt(name),
+    }),
+    errorAt,
+    failure,
+    submit: () => void (form.state.isSubmitting || form.handleSubmit()),
+    saving,
+    edited: JSON.stringify(values) !== JSON.stringify(defaultValues),
+    isSaved: () => saved.current,
+  };
+}

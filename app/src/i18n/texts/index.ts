@@ -1,0 +1,9 @@
+export { common } from './common';
+export { faults } from './faults';
+export { refusals } from './refusals';
+export { signin } from './signin';
+export { teams } from './teams';
+export { absences } from './absences';
+export { answers } from './answers';
+export { notices } from './notices';
+export { schedule } from './schedule';

@@ -1,0 +1,10 @@
+import { bothLanguages } from '../bothLanguages';
+
+export const teams = bothLanguages(
+  {
+    title: 'Your teams',
+  },
+  {
+    title: 'Deine Teams',
+  },
+);

@@ -1,0 +1,49 @@
+import { create } from 'zustand';
+import { sendAnswer } from '../api/answers';
+import { deviceStore } from '../platform/deviceStore';
+import { keepAnswer, refreshEvent } from '../queries/events';
+import { refreshTeams } from '../queries/teams';
+import { type AnswerQueue, createAnswerQueue } from './answerQueue';
+import { createBackoff } from './backoff';
+import { cacheWritten } from './cache';
+import type { QueuedAnswer } from './queuedAnswers';
+
+interface UserQueue {
+  entries: readonly QueuedAnswer[];
+  queue: AnswerQueue | null;
+}
+
+/** The answer queue of whoever is signed in. */
+export const useAnswerQueue = create<UserQueue>(() => ({ entries: [], queue: null }));
+
+const storageKey = (userId: string): string => `queue/1/${userId}`;
+
+/** The queue is tied to this user's key and token, so it can never be sent as someone else. */
+export async function openUserQueue(userId: string, token: string): Promise<() => void> {
+  const queue = createAnswerQueue({
+    updateStored: (change) => deviceStore.update(storageKey(userId), change),
+    send: (entry) => sendAnswer(entry, token),
+    async keep(entry, answer) {
+      keepAnswer(entry, answer);
+      await cacheWritten();
+    },
+    show: (entries) => useAnswerQueue.setState({ entries }),
+    onRefused(entry) {
+      void refreshEvent(entry.teamId, entry.eventId);
+      void refreshTeams();
+    },
+    backoff: createBackoff(),
+  });
+  useAnswerQueue.setState({ queue });
+  const stopListening = deviceStore.onUpdateElsewhere(storageKey(userId), () => void queue.resume());
+  await queue.resume();
+  return () => {
+    stopListening();
+    queue.stop();
+    useAnswerQueue.setState({ entries: [], queue: null });
+  };
+}
+
+export function wipeUserQueue(userId: string): Promise<void> {
+  return deviceStore.removeAll(storageKey(userId));
+}

@@ -1,0 +1,22 @@
+import type { Absence, MemberSchedule, Team } from '@attendance/core/contract';
+import { dayIn } from '@attendance/core/rules';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { fetchSchedule, fetchTeamAbsences } from '../api/absences';
+import { serverNow } from '../stores/clock';
+import { refresh, teamKey } from './queryClient';
+
+/** The team's absences that have not ended. Kind and note are null where the caller may not see them. */
+export function useTeamAbsences(team: Team): UseQueryResult<Absence[]> {
+  return useQuery({
+    queryKey: teamKey(team.id, 'absences', 'all'),
+    queryFn: () => fetchTeamAbsences(team.id, dayIn(serverNow(), team.timeZone)),
+  });
+}
+
+export function scheduleQuery(teamId: string, memberId: string): UseQueryOptions<MemberSchedule> {
+  return { queryKey: teamKey(teamId, 'absences', memberId), queryFn: () => fetchSchedule(memberId) };
+}
+
+export function refreshAbsences(teamId: string): Promise<void> {
+  return refresh(teamKey(teamId, 'absences'));
+}
