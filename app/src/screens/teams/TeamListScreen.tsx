@@ -1,0 +1,86 @@
+import type { Team } from '@attendance/core/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/kit/ActionButton';
+import { Avatar } from '../../components/kit/Avatar';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { GlyphButton } from '../../components/kit/GlyphButton';
+import { PanelRow } from '../../components/kit/ListRow';
+import { Loaded } from '../../components/kit/Loaded';
+import { Page } from '../../components/kit/Page';
+import { Tag } from '../../components/kit/Tag';
+import { SubscriptionTag } from '../../components/teams/SubscriptionTag';
+import { openTeam } from '../../navigation/navigator';
+import { useTeams } from '../../queries/teams';
+
+function TeamRow({ team }: { team: Team }): ReactNode {
+  const { t } = useTranslation();
+  const count = team.unansweredEvents;
+  return (
+    <PanelRow
+      title={team.name}
+      subline={team.sport}
+      leading={<Avatar name={team.name} url={team.logoUrl} size={56} />}
+      tags={
+        <>
+          <SubscriptionTag team={team} />
+          {count > 0 && <Tag tone="unsure" icon="bell-outline" text={t('teams.unanswered', { count })} />}
+        </>
+      }
+      onPress={() => openTeam(team.id)}
+    />
+  );
+}
+
+function WaysIn(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <>
+      <ActionButton icon="plus" label={t('teams.create')} onPress={() => navigate('NewTeam')} />
+      <ActionButton
+        kind="outline"
+        icon="qrcode-scan"
+        label={t('teams.join')}
+        onPress={() => navigate('Join')}
+      />
+    </>
+  );
+}
+
+export function TeamListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const teams = useTeams();
+  return (
+    <Page
+      title={t('teams.title')}
+      actions={
+        <GlyphButton
+          icon="account-circle-outline"
+          ink="onFill"
+          label={t('common.tabs.Account')}
+          onPress={() => navigate('MyAccount')}
+        />
+      }
+      footer={teams.data?.length ? <WaysIn /> : null}
+    >
+      <Loaded query={teams}>
+        {(list) =>
+          list.length > 0 ? (
+            list.map((team) => <TeamRow key={team.id} team={team} />)
+          ) : (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('teams.emptyTitle')}
+              text={t('teams.emptyText')}
+            >
+              <WaysIn />
+            </EmptyState>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
