@@ -20,7 +20,13 @@ export function createPool(config: pg.PoolConfig, onTrouble: TroubleListener): p
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (day: string): string => day);
 
-  const pool = new pg.Pool({ connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS, types, ...config });
+  // With `pipeline`, statements that are started together share one round trip.
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
+    pipeline: true,
+    types,
+    ...config,
+  });
   pool.on('error', onTrouble);
   // A client in use reports a lost connection to its query too, but an unheard `error` ends the process.
   pool.on('connect', (client) => client.on('error', () => undefined));

@@ -1,0 +1,73 @@
+import type { Season, Stats } from '@attendance/core/contract';
+import { attendanceRate, ownMemberIds, RECENT_EVENTS, sumTallies, type Tally } from '@attendance/core/rules';
+import { sql } from 'kysely';
+import type { TeamAccess } from '../../access/teamAccess';
+import { isAnyOf } from '../../db/expressions';
+import { byName } from '../members/byName';
+
+const NOTHING_TICKED: Tally = { present: 0, ticked: 0 };
+
+const withRate = <T extends Tally>(tally: T): T & { rate: number | null } => ({
+  ...tally,
+  rate: attendanceRate(tally),
+});
+
+/** An event belongs to the season in which it starts. Players who have left still count for their events. */
+export async function loadStats({ db, team, standing }: TeamAccess, season: Season): Promise<Stats> {
+  const ticks = db
+    .selectFrom('events')
+    .innerJoin('attendance', 'attendance.eventId', 'events.id')
+    .where('events.teamId', '=', team.id)
+    .where('firstDay', '>=', season.startDate)
+    .where('firstDay', '<=', season.endDate)
+    .where('cancelled', '=', false);
+  const latestFirst = ticks
+    .select(['events.id as eventId', 'title', 'startsAt'])
+    .orderBy('startsAt', 'desc')
+    .orderBy('events.id');
+  const ownIds = ownMemberIds(standing);
+
+  const [members, memberTallies, events, ownTicks] = await Promise.all([
+    db
+      .selectFrom('members')
+      .select(['id', 'name'])
+      .where('teamId', '=', team.id)
+      .where('active', '=', true)
+      .$narrowType<{ name: string }>()
+      .execute(),
+    ticks
+      .select([
+        'memberId',
+        sql<number>`(count(*) filter (where present))::int`.as('present'),
+        sql<number>`count(*)::int`.as('ticked'),
+      ])
+      .groupBy('memberId')
+      .execute(),
+    latestFirst
+      .innerJoin('members', 'members.id', 'attendance.memberId')
+      .select([
+        sql<number>`(count(*) filter (where role = 'player' and present))::int`.as('present'),
+        sql<number>`(count(*) filter (where role = 'player'))::int`.as('ticked'),
+      ])
+      .groupBy('events.id')
+      .execute(),
+    latestFirst.select(['memberId', 'present']).where(isAnyOf('memberId', ownIds)).execute(),
+  ]);
+
+  const tallyOf = new Map(memberTallies.map(({ memberId, ...tally }) => [memberId, tally]));
+  return {
+    season,
+    rate: attendanceRate(sumTallies(events)),
+    members: members
+      .sort(byName)
+      .map(({ id, name }) => withRate({ memberId: id, name, ...(tallyOf.get(id) ?? NOTHING_TICKED) })),
+    events: events.map(withRate),
+    recent: ownIds.map((memberId) => ({
+      memberId,
+      events: ownTicks
+        .filter((tick) => tick.memberId === memberId)
+        .slice(0, RECENT_EVENTS)
+        .map(({ eventId, title, startsAt, present }) => ({ eventId, title, startsAt, present })),
+    })),
+  };
+}
