@@ -6,12 +6,14 @@ import type { ServerContext, ServerParts } from './context';
 import { Db } from './db/db';
 import { FEATURES } from './features';
 import { handleError, sendRefusal } from './http/errorHandler';
+import { registerHardening } from './http/hardening';
 import { acceptJson } from './http/input';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openApi';
 import { sendJson } from './http/output';
 import { Refusal } from './http/refusal';
 import { guardStandIn } from './http/standInGuard';
+import { registerWebApp } from './http/webApp';
 
 export interface Server {
   app: FastifyInstance;
@@ -42,6 +44,8 @@ export async function buildServer(parts: ServerParts, logStream?: LogStream): Pr
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal('not_found')));
   logRequests(app);
   if (settings.signIn === 'standIn') guardStandIn(app);
+  await registerHardening(app, settings);
+  await app.register((web) => registerWebApp(web, settings));
   await app.register((api) => addApi(api, context));
   return { app, context };
 }

@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
+import { Refusal } from './refusal';
 
 const PAGE_PATHS = ['/', '/join/:code', '/app', '/app/*'];
 // Their names hold a hash of their content.
-const HASHED_FILES = /^(_expo\/static|assets)\//;
-const ROUTE = { config: { public: true, rateLimit: false }, schema: { hide: true } } as const;
+const HASHED_FILES = /^(_expo[\\/]static|assets)[\\/]/;
 
 export function hasWebApp(settings: Pick<Settings, 'webDir'>): boolean {
   return existsSync(join(settings.webDir, 'index.html'));
@@ -20,27 +20,21 @@ export async function registerWebApp(
 ): Promise<void> {
   await app.register(fastifyStatic, {
     root: settings.webDir,
-    serve: false,
     preCompressed: true,
     cacheControl: false,
     dotfiles: 'ignore',
     index: false,
     suppressWarning: true,
+    setHeaders: (reply, path) => {
+      const hashed = HASHED_FILES.test(relative(settings.webDir, path));
+      reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
   });
 
-  const sendFile = (reply: FastifyReply, file: string): FastifyReply => {
-    const found = existsSync(join(settings.webDir, file));
-    if (!found) return reply.callNotFound() ?? reply;
-    const caching = HASHED_FILES.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
-    return reply.header('cache-control', caching).sendFile(file);
-  };
-
   for (const path of PAGE_PATHS) {
-    app.get(path, ROUTE, (_request, reply) =>
-      hasWebApp(settings)
-        ? sendFile(reply, 'index.html')
-        : reply.code(404).type('text/plain').send('The web app is not built. Run: npm run build:web\n'),
-    );
+    app.get(path, (_request, reply) => {
+      if (hasWebApp(settings)) return reply.sendFile('index.html');
+      throw new Refusal('not_found', { message: 'The web app is not built. Run: npm run build:web' });
+    });
   }
-  app.get<{ Params: { '*': string } }>('/*', ROUTE, (request, reply) => sendFile(reply, request.params['*']));
 }
