@@ -1,4 +1,13 @@
-import type { EventDetail, EventPatch, EventScope, TeamEvent } from '@attendance/core/contract';
+import type {
+  EventDetail,
+  EventInput,
+  EventPatch,
+  EventScope,
+  Reminded,
+  Series,
+  SeriesInput,
+  TeamEvent,
+} from '@attendance/core/contract';
 import { LIMITS } from '@attendance/core/rules';
 import { request, requestAllPages } from './http';
 
@@ -10,3 +19,15 @@ export const fetchEvent = (eventId: string): Promise<EventDetail> =>
 
 export const updateEvent = (eventId: string, data: EventPatch, scope?: EventScope): Promise<EventDetail> =>
   request('PATCH', `/events/${eventId}`, { data, params: { scope } });
+
+export const createEvent = (teamId: string, data: EventInput): Promise<TeamEvent> =>
+  request('POST', `/teams/${teamId}/events`, { data });
+
+export const createSeries = (teamId: string, data: SeriesInput): Promise<Series> =>
+  request('POST', `/teams/${teamId}/series`, { data });
+
+export const deleteEvent = (eventId: string, scope: EventScope): Promise<void> =>
+  request('DELETE', `/events/${eventId}`, { params: { scope } });
+
+export const remindUnanswered = (eventId: string): Promise<Reminded> =>
+  request('POST', `/events/${eventId}/remind`);

@@ -1,0 +1,41 @@
+import { bothLanguages } from '../bothLanguages';
+
+export const stats = bothLanguages(
+  {
+    percent: '{{percent}}%',
+    season: 'Season',
+    teamRate: 'Team rate',
+    tickedEvents: 'Events ticked',
+    members: 'Members',
+    events: 'Events',
+    ofEvents_zero: 'Not ticked yet',
+    ofEvents_one: '{{present}} of {{count}} event',
+    ofEvents_other: '{{present}} of {{count}} events',
+    ofPlayers: '{{present}} of {{ticked}} present',
+    recent: 'Recent events, latest first',
+    present: 'Present',
+    absent: 'Absent',
+    emptyTitle: 'No attendance yet',
+    emptyCoach: 'Open an event that has started and tick who was there. The rates show up here.',
+    emptyMember: 'The rates show up once a coach has ticked who was there.',
+  },
+  {
+    percent: '{{percent}} %',
+    season: 'Saison',
+    teamRate: 'Teamquote',
+    tickedEvents: 'Erfasste Termine',
+    members: 'Mitglieder',
+    events: 'Termine',
+    ofEvents_zero: 'Noch nicht erfasst',
+    ofEvents_one: '{{present}} von {{count}} Termin',
+    ofEvents_other: '{{present}} von {{count}} Terminen',
+    ofPlayers: '{{present}} von {{ticked}} anwesend',
+    recent: 'Letzte Termine, neueste zuerst',
+    present: 'Anwesend',
+    absent: 'Gefehlt',
+    emptyTitle: 'Noch keine Anwesenheit',
+    emptyCoach:
+      'Öffne einen Termin, der begonnen hat, und hake ab, wer da war. Die Quoten erscheinen dann hier.',
+    emptyMember: 'Die Quoten erscheinen, sobald das Trainerteam abgehakt hat, wer da war.',
+  },
+);
