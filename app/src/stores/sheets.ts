@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { create } from 'zustand';
 
 export interface OpenSheet {
@@ -23,6 +23,21 @@ export function openSheet(title: string, render: OpenSheet['render'], onClosed?:
 export function closeSheet(sheet: OpenSheet): void {
   useSheets.setState(({ stack }) => ({ stack: stack.filter((other) => other !== sheet) }));
   sheet.onClosed?.();
+}
+
+const editedSheets = new WeakSet<OpenSheet>();
+
+/** For a form that opens with its sheet: while it is edited, dismissing the sheet asks first. */
+export function useSheetGuard(edited: boolean): void {
+  const [sheet] = useState(() => useSheets.getState().stack.at(-1));
+  useEffect(() => {
+    if (sheet && edited) editedSheets.add(sheet);
+    else if (sheet) editedSheets.delete(sheet);
+  }, [sheet, edited]);
+}
+
+export function holdsEdits(sheet: OpenSheet): boolean {
+  return editedSheets.has(sheet);
 }
 
 export function closeAllSheets(): void {

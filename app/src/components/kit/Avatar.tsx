@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bearer } from '../../api/http';
 import { serverUrl } from '../../platform/serverUrl';
@@ -32,7 +32,10 @@ function Picture({ url }: { url: string }): ReactNode {
     () => (url.startsWith('/') ? { uri: serverUrl + url, headers: bearer(token) } : { uri: url }),
     [url, token],
   );
-  return <Image source={source} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />;
+  // The initials must not shine through a transparent logo.
+  const [loaded, setLoaded] = useState(false);
+  const style = [StyleSheet.absoluteFill, loaded && { backgroundColor: 'white' }];
+  return <Image source={source} alt="" contentFit="cover" onLoad={() => setLoaded(true)} style={style} />;
 }
 
 /** A person's picture or a team's logo, over their initials. The name stands beside it, so it is decoration. */

@@ -50,3 +50,7 @@ export async function askToConfirm(
   } as const;
   return (await askToChoose({ ...question, options: [option] })) === true;
 }
+
+export function askToDiscard(): Promise<boolean> {
+  return askToConfirm({ title: t('common.discardTitle'), action: t('common.discard'), danger: true });
+}

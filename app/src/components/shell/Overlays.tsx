@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { closeSheet, type OpenSheet, useSheets } from '../../stores/sheets';
+import { closeSheet, holdsEdits, type OpenSheet, useSheets } from '../../stores/sheets';
 import { COLUMN_WIDTH, RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
+import { askToDiscard } from '../kit/ask';
 import { GlyphButton } from '../kit/GlyphButton';
 import { Row } from '../kit/Layout';
 import { Words } from '../kit/Words';
@@ -32,6 +33,10 @@ const useStyles = themedStyles((palette) => ({
   content: { padding: 20, gap: 12 },
 }));
 
+async function dismiss(sheet: OpenSheet): Promise<void> {
+  if (!holdsEdits(sheet) || (await askToDiscard())) closeSheet(sheet);
+}
+
 function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -43,7 +48,7 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }): Reac
         <Words role="heading" look="title" style={styles.title}>
           {sheet.title}
         </Words>
-        <GlyphButton icon="close" label={t('common.close')} onPress={close} />
+        <GlyphButton icon="close" label={t('common.close')} onPress={() => dismiss(sheet)} />
       </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -61,7 +66,7 @@ export function Overlays(): ReactNode {
   const stack = useSheets((sheets) => sheets.stack);
   const top = stack.at(-1);
   if (!top) return <ToastBar />;
-  const closeTop = (): void => closeSheet(top);
+  const closeTop = (): void => void dismiss(top);
   return (
     <Modal
       transparent
