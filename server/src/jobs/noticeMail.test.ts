@@ -99,7 +99,7 @@ test('names with markup, quotes or line breaks stay text, and no reason is maile
   await answer(coach, event, parent.childIds[0], 'out', { reason: 'concussion' });
   await deliver();
 
-  expect(sink.received).toMatchObject([{ recipients: [parent.email], html: false }]);
+  expect(sink.received).toMatchObject([{ recipients: [parent.email], hasHtml: false }]);
   const [{ subject, text, headerNames }] = sink.received;
   expect(headerNames).not.toContain('bcc');
   for (const part of [subject, text]) {

@@ -9,7 +9,7 @@ export interface ReceivedMail {
   from: string | undefined;
   subject: string;
   text: string;
-  html: string | false;
+  hasHtml: boolean;
   headerNames: string[];
 }
 
@@ -42,7 +42,7 @@ export async function startSmtpSink(): Promise<SmtpSink> {
           from: from?.value[0]?.address,
           subject,
           text,
-          html,
+          hasHtml: Boolean(html),
           headerNames: [...headers.keys()],
         });
         done();

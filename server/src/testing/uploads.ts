@@ -1,7 +1,7 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { Client, Outcome } from './client';
 
-export function makePicture(width = 8, height = 8): sharp.Sharp {
+export function makePicture(width = 8, height = 8): Sharp {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
 
