@@ -30,8 +30,6 @@ function unprivilegedUser(): { uid: number; gid: number } | null {
 export interface ThrowawayPostgres {
   /** The database `postgres`, as a superuser. */
   url: string;
-  /** Creates an empty database and returns its URL. */
-  createDatabase(name: string): Promise<string>;
   /** Stops without a checkpoint, as in a crash, and starts again on the same port. */
   crashAndRestart(): Promise<void>;
   /** Stops the server and deletes its files. */
@@ -45,13 +43,13 @@ export async function startThrowawayPostgres(): Promise<ThrowawayPostgres> {
   if (user) chownSync(folder, user.uid, user.gid);
   const asOwner = { ...user, cwd: folder };
   const port = await freePort();
-  const urlOf = (database: string): string => `postgres://postgres@127.0.0.1:${port}/${database}`;
+  const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   let server: ChildProcess;
 
-  async function query(statement: string): Promise<void> {
-    const client = new pg.Client(urlOf('postgres'));
+  async function connectOnce(): Promise<void> {
+    const client = new pg.Client(url);
     await client.connect();
-    await client.query(statement).finally(() => client.end());
+    await client.end();
   }
 
   async function start(): Promise<void> {
@@ -59,7 +57,7 @@ export async function startThrowawayPostgres(): Promise<ThrowawayPostgres> {
     server = spawn(postgresProgram('postgres'), options, { ...asOwner, stdio: 'ignore' });
     while (server.exitCode === null) {
       try {
-        return await query('SELECT 1');
+        return await connectOnce();
       } catch {
         await sleep(50);
       }
@@ -77,11 +75,7 @@ export async function startThrowawayPostgres(): Promise<ThrowawayPostgres> {
   execFileSync(initdb, ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync'], asOwner);
   await start();
   return {
-    url: urlOf('postgres'),
-    async createDatabase(name): Promise<string> {
-      await query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
-      return urlOf(name);
-    },
+    url,
     async crashAndRestart(): Promise<void> {
       await halt();
       await start();

@@ -33,6 +33,12 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<n
   }
 }
 
+/** A connection that was busy when closing began would otherwise be kept alive for another minute. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  await app.close().finally(() => clearInterval(sweep));
+}
+
 /** Opens and migrates the database, listens, and runs the jobs. */
 export async function startServer(settings: Settings): Promise<RunningServer> {
   let log: FastifyBaseLogger | undefined;
@@ -55,7 +61,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     return {
       url: localUrl(settings.host, port),
       port,
-      close: () => (closing ??= Promise.all([app.close(), stopJobs()]).then(() => engine.close())),
+      close: () => (closing ??= Promise.all([drain(app), stopJobs()]).then(() => engine.close())),
     };
   } catch (error) {
     await engine.close();
