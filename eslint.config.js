@@ -1,6 +1,8 @@
+import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import importPlugin from 'eslint-plugin-import';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/{testing,__mocks__}/**', 'e2e/**'];
@@ -16,10 +18,10 @@ const BOUNDARIES = [
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'app/ios/', 'app/android/', 'data/', 'test-results/']),
   { files: ['app/**/*.{js,cjs,mjs,ts,tsx}'], extends: [expo] },
+  { ignores: ['app/**'], plugins: { import: importPlugin } },
   {
     files: ['**/*.{js,cjs,mjs,ts,tsx}'],
-    extends: [typescript.configs.recommended],
-    plugins: { import: importPlugin },
+    extends: [js.configs.recommended, typescript.configs.recommended],
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: {
       'import/extensions': EXTENSIONS,
@@ -52,6 +54,7 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf|wasm)$'] }],
     },
   },
+  { files: ['**/*.{js,cjs,mjs}'], ignores: ['app/public/**'], languageOptions: { globals: globals.node } },
   {
     // Jest mocks and the configuration of Babel and Metro are CommonJS.
     files: [...TESTS, 'app/**/*.{js,cjs}'],
