@@ -19,7 +19,6 @@ export const teams = bothLanguages(
     name: 'Team name',
     sport: 'Sport',
     sportExample: 'Football, handball, hockey …',
-    logo: 'Logo',
     timeZone: 'Time zone',
     timeZoneHint: 'Everyone sees the team’s times in this zone.',
     trialNote:
@@ -44,7 +43,6 @@ export const teams = bothLanguages(
     name: 'Teamname',
     sport: 'Sportart',
     sportExample: 'Fußball, Handball, Hockey …',
-    logo: 'Logo',
     timeZone: 'Zeitzone',
     timeZoneHint: 'Alle sehen die Zeiten des Teams in dieser Zone.',
     trialNote:

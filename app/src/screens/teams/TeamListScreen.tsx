@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/kit/ActionButton';
-import { Avatar } from '../../components/kit/Avatar';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { GlyphButton } from '../../components/kit/GlyphButton';
-import { PanelRow } from '../../components/kit/ListRow';
 import { Loaded } from '../../components/kit/Loaded';
 import { Page } from '../../components/kit/Page';
+import { Panel } from '../../components/kit/Panel';
 import { Tag } from '../../components/kit/Tag';
 import { SubscriptionTag } from '../../components/teams/SubscriptionTag';
+import { TeamHeading } from '../../components/teams/TeamHeading';
 import { openTeam } from '../../navigation/navigator';
 import { useTeams } from '../../queries/teams';
 
@@ -18,18 +18,18 @@ function TeamRow({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
   const count = team.unansweredEvents;
   return (
-    <PanelRow
-      title={team.name}
-      subline={team.sport}
-      leading={<Avatar name={team.name} url={team.logoUrl} size={56} />}
-      tags={
-        <>
-          <SubscriptionTag team={team} />
-          {count > 0 && <Tag tone="unsure" icon="bell-outline" text={t('teams.unanswered', { count })} />}
-        </>
-      }
-      onPress={() => openTeam(team.id)}
-    />
+    <Panel>
+      <TeamHeading
+        team={team}
+        tags={
+          <>
+            <SubscriptionTag team={team} />
+            {count > 0 && <Tag tone="unsure" icon="bell-outline" text={t('teams.unanswered', { count })} />}
+          </>
+        }
+        onPress={() => openTeam(team.id)}
+      />
+    </Panel>
   );
 }
 
