@@ -3,6 +3,7 @@ import type {
   EventInput,
   EventPatch,
   EventScope,
+  List,
   Reminded,
   Series,
   SeriesInput,
@@ -13,6 +14,9 @@ import { request, requestAllPages } from './http';
 
 export const fetchUpcomingEvents = (teamId: string): Promise<TeamEvent[]> =>
   requestAllPages(`/teams/${teamId}/events`, { limit: LIMITS.pageSize });
+
+export const fetchPastEvents = (teamId: string, before: string, cursor?: string): Promise<List<TeamEvent>> =>
+  request('GET', `/teams/${teamId}/events`, { params: { before, cursor } });
 
 export const fetchEvent = (eventId: string): Promise<EventDetail> =>
   request('GET', `/events/${encodeURIComponent(eventId)}`);

@@ -1,14 +1,23 @@
-import type { Answer, EventDetail, TeamEvent } from '@attendance/core/contract';
-import { MINUTE_MS } from '@attendance/core/rules';
-import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchEvent, fetchUpcomingEvents } from '../api/events';
+import type { Answer, EventDetail, List, TeamEvent } from '@attendance/core/contract';
+import { MINUTE_MS, toInstant } from '@attendance/core/rules';
+import {
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { fetchEvent, fetchPastEvents, fetchUpcomingEvents } from '../api/events';
 import { withAnswer } from '../offline/shownAnswers';
+import { serverNow } from '../stores/clock';
+import { usePages } from './paging';
 import { eventKey, queryClient, refresh, teamKey } from './queryClient';
 
 const DETAILS_KEPT_READY = 12;
 const DETAILS_FRESH_MS = 10 * MINUTE_MS;
 
 const upcomingKey = (teamId: string): QueryKey => teamKey(teamId, 'upcoming');
+const pastKey = (teamId: string): QueryKey => teamKey(teamId, 'past');
 
 function detailQuery(
   teamId: string,
@@ -25,7 +34,7 @@ async function keepDetailsReady(events: TeamEvent[], signal: AbortSignal): Promi
   }
 }
 
-export function upcomingQuery(teamId: string): {
+function upcomingQuery(teamId: string): {
   queryKey: QueryKey;
   queryFn(context: { signal: AbortSignal }): Promise<TeamEvent[]>;
 } {
@@ -41,6 +50,10 @@ export function upcomingQuery(teamId: string): {
 
 export function useUpcomingEvents(teamId: string): UseQueryResult<TeamEvent[]> {
   return useQuery(upcomingQuery(teamId));
+}
+
+export function usePastEvents(teamId: string): UseInfiniteQueryResult<TeamEvent[]> {
+  return usePages(pastKey(teamId), (cursor) => fetchPastEvents(teamId, toInstant(serverNow()), cursor));
 }
 
 export function useEventDetail(teamId: string, eventId: string): UseQueryResult<EventDetail> {
@@ -61,9 +74,13 @@ function patchCached<T>(queryKey: QueryKey, patch: (data: T) => T): void {
 }
 
 function patchListed(teamId: string, eventId: string, patch: (event: TeamEvent) => TeamEvent): void {
-  patchCached<TeamEvent[]>(upcomingKey(teamId), (events) =>
-    events.map((event) => (event.id === eventId ? patch(event) : event)),
-  );
+  const patchAll = (events: TeamEvent[]): TeamEvent[] =>
+    events.map((event) => (event.id === eventId ? patch(event) : event));
+  patchCached(upcomingKey(teamId), patchAll);
+  patchCached<InfiniteData<List<TeamEvent>>>(pastKey(teamId), (past) => ({
+    ...past,
+    pages: past.pages.map((page) => ({ ...page, items: patchAll(page.items) })),
+  }));
 }
 
 /** Puts an answer that the server gave into the list and the detail, unless they hold a later one. */

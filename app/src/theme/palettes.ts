@@ -25,6 +25,7 @@ export interface Palette extends Record<Tone, Shades> {
   hairline: string;
   scrim: string;
   toast: string;
+  unread: string;
   shadow: string;
 }
 
@@ -80,6 +81,7 @@ function buildPalette(accent: Accent, dark: boolean): Palette {
     none: shades(HUES.none),
     onFill: '#FFFFFF',
     outline: '#8A8A8A',
+    unread: '#FFD54F',
     scrim: 'rgba(0, 0, 0, 0.5)',
     shadow: '0 2px 8px rgba(0, 0, 0, 0.08)',
   };

@@ -28,7 +28,9 @@ export function absencePhase(absence: AbsencePeriod, today: Day): AbsencePhase {
   return absence.to !== null && absence.to < today ? 'past' : 'current';
 }
 
-/** "I'm back": the absence ends yesterday. Null when it began today, so nothing of it is left. */
+/** "I'm back": the absence ends yesterday. Null when its first day of absence has not passed, so nothing is left. */
 export function endedOnReturn<A extends AbsencePeriod>(absence: A, today: Day): A | null {
-  return absence.from < today ? { ...absence, to: shiftDay(today, -1) } : null;
+  const to = shiftDay(today, -1);
+  const firstWeek = { from: absence.from, to: shiftDay(absence.from, 6) };
+  return absenceCovers({ ...absence, to }, firstWeek) ? { ...absence, to } : null;
 }

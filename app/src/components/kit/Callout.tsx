@@ -14,23 +14,29 @@ interface CalloutProps {
   icon?: GlyphName;
   /** From edge to edge, under the top band. */
   flush?: boolean;
-  /** Buttons. */
+  /** A link at the end of the line. */
+  aside?: ReactNode;
+  /** Buttons below the text. */
   children?: ReactNode;
 }
 
 const styles = StyleSheet.create({
   box: { padding: 12, borderRadius: RADIUS.inset },
+  text: { flex: 1 },
   flush: { paddingHorizontal: 16, paddingVertical: 8 },
 });
 
-export function Callout({ text, tone = 'accent', icon, flush, children }: CalloutProps): ReactNode {
+export function Callout({ text, tone = 'accent', icon, flush, aside, children }: CalloutProps): ReactNode {
   const { wash, ink } = usePalette()[tone];
   const failed = tone === 'out';
   return (
     <Column gap={8} style={[flush ? styles.flush : styles.box, { backgroundColor: wash }]}>
       <Row role={failed ? 'alert' : 'status'}>
         <Glyph name={icon ?? (failed ? 'alert-circle-outline' : 'information-outline')} color={ink} />
-        <Words look="detail">{text}</Words>
+        <Words look="detail" style={styles.text}>
+          {text}
+        </Words>
+        {aside}
       </Row>
       {children ? <Row wrap>{children}</Row> : null}
     </Column>

@@ -10,6 +10,8 @@ import { Words } from './Words';
 
 interface ListRowProps {
   title: string;
+  /** The title is a sentence, not a name. */
+  plain?: boolean;
   subline?: string | null;
   /** An avatar or a glyph disc. */
   leading?: ReactNode;
@@ -25,6 +27,7 @@ const styles = StyleSheet.create({ tappable: { justifyContent: 'center' }, panel
 
 export function ListRow({
   title,
+  plain,
   subline,
   leading,
   tags,
@@ -37,7 +40,7 @@ export function ListRow({
     <Row gap={12}>
       {leading}
       <Column grow gap={2}>
-        <Words look="name">{title}</Words>
+        <Words look={plain ? 'body' : 'name'}>{title}</Words>
         {subline ? (
           <Words look="caption" ink="muted">
             {subline}
