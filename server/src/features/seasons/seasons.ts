@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Season, seasonFaults } from '@attendance/core/contract';
 import { dayIn, defaultSeasonFor, seasonHolds, seasonsOverlap } from '@attendance/core/rules';
-import { lockTeam, type TeamAccess, type TeamWrite } from '../../access/teamAccess';
+import { loadAccess, lockTeam, type TeamAccess, type TeamWrite } from '../../access/teamAccess';
 import type { ServerContext } from '../../context';
 import type { Db } from '../../db/db';
 import { transact } from '../../db/transact';
@@ -35,6 +35,8 @@ export async function listSeasons(
 
   return transact(context, async ({ db }) => {
     await lockTeam(db, ['teams', team.id]);
+    // 404 when the team was deleted meanwhile.
+    await loadAccess({ db, now }, access.userId, ['teams', team.id]);
     const seasons = await loadSeasons(db, team.id);
     const addedMeanwhile = seasons.find(holdsToday);
     if (addedMeanwhile) return { seasons, current: addedMeanwhile };
