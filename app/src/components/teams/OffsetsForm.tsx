@@ -5,6 +5,7 @@ import { updateTeam } from '../../api/teams';
 import { SheetForm, type TeamSheetProps } from '../../forms/SheetForm';
 import { useCheckedForm } from '../../forms/useCheckedForm';
 import { Field } from '../kit/Field';
+import type { FieldProps } from '../kit/FieldFrame';
 
 /** Digits only, since `Number` would read an empty field as 0 and the German "1.000" as 1. */
 function hoursIn(typed: string): number | string | null {
@@ -27,19 +28,25 @@ export function OffsetsForm({ team, close }: TeamSheetProps): ReactNode {
     save: (offsets) => updateTeam(team.id, offsets),
     onSaved: close,
   });
+  const bindHours = (name: keyof typeof form.values): Omit<FieldProps<string>, 'label'> => {
+    const field = form.bind(name);
+    return field.error && typeof hoursIn(field.value) === 'string'
+      ? { ...field, error: t('settings.wholeHours') }
+      : field;
+  };
   return (
     <SheetForm team={team} form={form}>
       <Field
         label={t('settings.deadline')}
         hint={t('settings.deadlineHint')}
         inputMode="numeric"
-        {...form.bind('defaultDeadlineHours')}
+        {...bindHours('defaultDeadlineHours')}
       />
       <Field
         label={t('settings.reminder')}
         hint={t('settings.reminderHint')}
         inputMode="numeric"
-        {...form.bind('reminderHours')}
+        {...bindHours('reminderHours')}
       />
     </SheetForm>
   );

@@ -1,0 +1,31 @@
+import type { User } from '@attendance/core/contract';
+import { expect } from '@playwright/test';
+import { enterCode } from '../support/stage';
+import { test } from './fixtures';
+
+test.use({ serviceWorkers: 'block' });
+
+test('the mail switch and the data location show only where the server has them', async ({
+  page,
+  ui,
+  world,
+}) => {
+  const person = await world.person('Paul Player');
+  await ui.launch('/app/me');
+  await enterCode(ui, person.email);
+  await ui.see('No ads, no tracking');
+  await ui.seeNo(/by e-mail|stored in/);
+
+  // The test server has neither, so its answer is replaced.
+  await page.route('**/about', async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { dataLocation: 'Frankfurt, Germany', sendsMail: true },
+    }),
+  );
+  await ui.tap('Refresh');
+  await ui.see('Your data is stored in Frankfurt, Germany.');
+  await ui.tap('Reminders and notices by e-mail');
+  await ui.seeControl('Reminders and notices by e-mail', { checked: false });
+  expect((await person.call<User>('GET', '/me')).mailNotices).toBe(false);
+});
