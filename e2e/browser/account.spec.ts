@@ -12,7 +12,7 @@ test('the mail switch and the data location show only where the server has them'
 }) => {
   const person = await world.person('Paul Player');
   await ui.launch('/app/me');
-  await enterCode(ui, person.email);
+  await Promise.all([page.waitForResponse('**/about'), enterCode(ui, person.email)]);
   await ui.see('No ads, no tracking');
   await ui.seeNo(/by e-mail|stored in/);
 

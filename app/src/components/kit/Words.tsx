@@ -18,7 +18,10 @@ interface WordsProps extends TextProps {
 }
 
 const looks = StyleSheet.create(TYPE_SCALE);
-const styles = StyleSheet.create({ shrinks: { flexShrink: 1 }, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  centered: { textAlign: 'center', maxWidth: '100%' },
+});
 
 export function Words({ look = 'body', ink = 'text', centered, style, ...props }: WordsProps): ReactNode {
   const color = inkColor(usePalette(), ink);

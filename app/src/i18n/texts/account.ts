@@ -29,7 +29,8 @@ export const account = bothLanguages(
     deleteText:
       'Your name, e-mail address, photo, birthday, reasons and absences are erased. Past answers remain as anonymous counts. This cannot be undone.',
     childrenGoToo_one: '{{names}} has no other parent here, and is erased and leaves the team too.',
-    childrenGoToo_other: '{{names}} have no other parent here, and are erased and leave their teams too.',
+    childrenGoToo_other:
+      'These children have no other parent here, and are erased and leave their teams too: {{names}}',
     lastCoachTitle: 'Your team needs a coach',
     lastCoach: 'You are the only coach of {{names}}. First make someone else a coach, or delete the team.',
   },
@@ -63,9 +64,9 @@ export const account = bothLanguages(
     childrenGoToo_one:
       '{{names}} hat hier keinen weiteren Elternteil, wird ebenfalls gelöscht und verlässt das Team.',
     childrenGoToo_other:
-      '{{names}} haben hier keinen weiteren Elternteil, werden ebenfalls gelöscht und verlassen ihre Teams.',
+      'Diese Kinder haben hier keinen weiteren Elternteil, werden ebenfalls gelöscht und verlassen ihre Teams: {{names}}',
     lastCoachTitle: 'Dein Team braucht ein Trainerteam',
     lastCoach:
-      'Du bist allein im Trainerteam von {{names}}. Nimm zuerst jemand anderen auf oder lösche das Team.',
+      'Du bist allein im Trainerteam von {{names}}. Hole zuerst jemand anderen dazu oder lösche das Team.',
   },
 );

@@ -57,8 +57,8 @@ export const squad = bothLanguages(
     add: 'Zum Kader hinzufügen',
     addHint:
       'Für jemanden, der noch nicht beigetreten ist. Du kannst für die Person antworten und ihr oder den Eltern eine persönliche Einladung senden.',
-    makeCoach: 'Ins Trainerteam aufnehmen',
-    makePlayer: 'Aus dem Trainerteam nehmen',
+    makeCoach: 'Ins Trainerteam holen',
+    makePlayer: 'Trainerrolle entziehen',
     makeCoachText: '{{name}} kann dann alles in diesem Team ändern und sieht alle Gründe und Abwesenheiten.',
     makePlayerText: '{{name}} bleibt im Kader, ohne die Rechte des Trainerteams.',
     unlink: 'Verknüpfung entfernen',
