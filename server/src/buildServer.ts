@@ -5,7 +5,7 @@ import { requireSignIn } from './access/sessions';
 import type { ServerContext, ServerParts } from './context';
 import { Db } from './db/db';
 import { FEATURES } from './features';
-import { handleError, sendRefusal } from './http/errorHandler';
+import { handleError, handleUnroutable, sendRefusal } from './http/errorHandler';
 import { registerHardening } from './http/hardening';
 import { acceptJson } from './http/input';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
@@ -14,6 +14,7 @@ import { sendJson } from './http/output';
 import { Refusal } from './http/refusal';
 import { guardStandIn } from './http/standInGuard';
 import { registerWebApp } from './http/webApp';
+import { acceptSockets } from './live/routes';
 
 export interface Server {
   app: FastifyInstance;
@@ -37,12 +38,13 @@ export async function buildServer(parts: ServerParts, logStream?: LogStream): Pr
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
     trustProxy: settings.trustProxy ?? false,
-    frameworkErrors: handleError,
+    frameworkErrors: handleUnroutable,
   });
 
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal('not_found')));
   logRequests(app);
+  await acceptSockets(app);
   if (settings.signIn === 'standIn') guardStandIn(app);
   await registerHardening(app, settings);
   await app.register((web) => registerWebApp(web, settings));

@@ -33,3 +33,9 @@ export function sendRefusal(reply: FastifyReply, { body }: Refusal): FastifyRepl
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   sendRefusal(reply, asRefusal(error, request));
 }
+
+/** No hook runs for a URL that the router cannot read, so nothing else would close a socket that asked for it. */
+export function handleUnroutable(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  if (request.headers.upgrade) reply.raw.once('finish', () => request.socket.destroy());
+  handleError(error, request, reply);
+}

@@ -18,7 +18,13 @@ function describeError(error: FastifyError): { type: string; code: string; messa
 }
 
 export function loggerOptions(settings: Settings, stream?: LogStream): FastifyServerOptions['logger'] {
-  return { level: settings.logLevel, stream, serializers: { req: describeRequest, err: describeError } };
+  return {
+    level: settings.logLevel,
+    stream,
+    // The socket plugin logs the URL of an upgrade that went to the wrong route.
+    redact: ['path'],
+    serializers: { req: describeRequest, err: describeError },
+  };
 }
 
 export function logRequests(app: FastifyInstance): void {

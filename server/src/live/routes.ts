@@ -1,4 +1,5 @@
 import websocket from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
 import type { WebSocket, WebSocketServer } from 'ws';
 import type { Feature } from '../http/api';
 import { Refusal } from '../http/refusal';
@@ -22,11 +23,14 @@ function startHeartbeat(server: WebSocketServer): NodeJS.Timeout {
   }, HEARTBEAT_MS).unref();
 }
 
-export const liveRoutes: Feature = async (api, context) => {
-  await api.register(websocket, { options: { maxPayload: MOST_MESSAGE_BYTES } });
-  const heartbeat = startHeartbeat(api.websocketServer);
-  api.addHook('onClose', async () => clearInterval(heartbeat));
+/** Call before any hook that can refuse a request: the plugin closes only those refused upgrades that it saw. */
+export async function acceptSockets(app: FastifyInstance): Promise<void> {
+  await app.register(websocket, { options: { maxPayload: MOST_MESSAGE_BYTES } });
+  const heartbeat = startHeartbeat(app.websocketServer);
+  app.addHook('onClose', async () => clearInterval(heartbeat));
+}
 
+export const liveRoutes: Feature = async (api, context) => {
   const hub = new LiveHub();
   await context.engine.listen(
     LIVE_CHANNEL,

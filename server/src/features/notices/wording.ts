@@ -51,7 +51,7 @@ const WORDINGS: Record<Language, Wording> = {
   de: {
     locale: 'de-DE',
     someone: 'Jemand',
-    answers: { in: 'Dabei', unsure: 'Unsicher', out: 'Nicht dabei', none: 'Keine Antwort' },
+    answers: { in: 'Zusage', unsure: 'Unsicher', out: 'Absage', none: 'Keine Antwort' },
     andMore: (count) => (count === 1 ? ' und 1 weiterer Termin' : ` und ${count} weitere Termine`),
     texts: {
       reminder: ({ names, event }) => `Bitte antworte für ${names}: ${event}.`,

@@ -1,0 +1,43 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { createDatabase, makeTeam, noticesOf, onPostgresServer, withTestServer } from '../testing';
+import { IN_MEMORY } from '../settings';
+import { openDatabase } from './engine/openDatabase';
+import { migrate } from './migrate';
+import { transact } from './transact';
+
+const server = withTestServer();
+
+test.each([
+  ['throws', () => Promise.reject(new Error('refused'))],
+  [
+    'swallows a failed statement',
+    (db) =>
+      db
+        .updateTable('teams')
+        .set({ name: null })
+        .execute()
+        .catch(() => undefined),
+  ],
+])('a transaction that %s fails, and leaves neither data nor notices', async (_name, fail) => {
+  const { team, coach } = await makeTeam(server);
+  const attempt = transact(server.context, async ({ db, push }) => {
+    await db.updateTable('teams').set({ name: 'Tigers' }).execute();
+    push.send([coach.userId], { kind: 'member_linked', team, memberIds: [] });
+    await fail(db);
+  });
+  await expect(attempt).rejects.toThrow();
+  expect(await coach.get(`/teams/${team.id}`)).toEqual(team);
+  expect(await noticesOf(coach)).toEqual([]);
+});
+
+test.runIf(onPostgresServer)('instances that start together migrate once', async () => {
+  const databaseUrl = await createDatabase(process.env.TEST_DATABASE_URL, 'attendance_test_migration');
+  const engines = await Promise.all(
+    [1, 2, 3, 4].map(() => openDatabase({ databaseUrl, dataDir: IN_MEMORY })),
+  );
+  onTestFinished(() => Promise.all(engines.map((engine) => engine.close())));
+  await Promise.all(engines.map(({ pool }) => migrate(pool)));
+  expect((await engines[0].pool.query('select name from kysely_migration')).rows).toContainEqual({
+    name: '001-accounts',
+  });
+});
