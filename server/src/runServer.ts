@@ -33,6 +33,12 @@ function stopOnSignals(server: RunningServer): void {
   };
   // Not `once`: under npm, Ctrl+C arrives twice, from the terminal and passed on.
   process.on('SIGINT', stop).on('SIGTERM', stop);
+
+  // npm signals only the shell that it started, and some shells then die without passing the signal on.
+  if (process.env.npm_lifecycle_event !== undefined) {
+    const shell = process.ppid;
+    setInterval(() => process.ppid !== shell && stop(), 250).unref();
+  }
 }
 
 /** The server as this process's job: it says where to go, stops on a signal, and exits when it cannot start. */

@@ -6,6 +6,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { DEMO_SIGN_INS, seedDemo } from '../../../scripts/demo/seedDemo';
 import { signUp } from '../../../scripts/lib/caller';
+import { PROJECT_ROOT } from '../../../scripts/lib/commands';
 import { freePort } from '../../../scripts/lib/freePort';
 import { startSmtpSink } from '../../../server/src/testing/smtpSink';
 import { onPostgresServer } from '../../../server/src/testing/testDatabase';
@@ -65,6 +66,16 @@ describe.skipIf(onPostgresServer)('the server as a process', { timeout: 120_000 
     const [response] = await once(running, 'response');
     expect(JSON.parse(await text(response)).name).toBe('Last Word');
     expect(await exited).toBe(0);
+  });
+
+  test.skipIf(process.platform === 'win32')('stops when the npm that started it is stopped', async () => {
+    const server = await startServerProcess(IN_MEMORY, {
+      command: ['npm', 'run', 'server'],
+      cwd: PROJECT_ROOT,
+    });
+    // This waits for the output to end, which the server keeps open for as long as it runs.
+    await server.stop();
+    await expect(fetch(`${server.url}/health`)).rejects.toThrow();
   });
 
   test('hosted, mails a code and an automatic reminder by itself, and logs no secret', async () => {
