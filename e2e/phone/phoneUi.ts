@@ -25,7 +25,10 @@ function findControl(name: Text) {
 
 function shownTexts(): string[] {
   const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
-  return testing().screen.queryAllByText(/./).map(textOf);
+  const { screen, isHiddenFromAccessibility } = testing();
+  return screen.UNSAFE_root.findAll((node) => node.type === 'Text', { deep: false })
+    .filter((node) => !isHiddenFromAccessibility(node))
+    .map(textOf);
 }
 
 const plain = (text: string) => text.replace(/\s+/g, ' ').toLowerCase();
@@ -46,7 +49,6 @@ async function step(action: () => unknown) {
 export async function closeApp() {
   if (!globalThis.appIsOpen) return;
   testing().cleanup();
-  require('../../app/src/queries/queryClient').queryClient.clear();
   globalThis.appIsOpen = false;
   await new Promise((resolve) => setTimeout(resolve, 20));
 }
@@ -76,7 +78,7 @@ export const phoneUi: Ui = {
     if (require('react-native').Platform.OS === 'android') {
       const [picker] = require('@react-native-community/datetimepicker').DateTimePickerAndroid.open.mock
         .lastCall;
-      return testing().act(() => picker.onValueChange({}, picked));
+      return picker.onValueChange({}, picked);
     }
     await step(() =>
       testing().fireEvent(testing().screen.getByTestId('date-wheel'), 'valueChange', {}, picked),

@@ -72,3 +72,16 @@ export async function enterTeam(ui: Ui, person: { email: string }, team: { name:
   await ui.tap(team.name);
   await ui.seeControl(`${team.name}, switch team`);
 }
+
+/** Signs out from Home, and the next person signs in on the same device. */
+export async function switchUser(ui: Ui, person: { email: string }, team: { name: string }): Promise<void> {
+  await ui.tap('Account');
+  await ui.tap('Sign out');
+  await enterCode(ui, person.email);
+  await ui.tap(team.name);
+}
+
+/** The name of one answer button. */
+export function answerButton(status: 'In' | 'Unsure' | 'Out', person: string, event = 'Training'): RegExp {
+  return new RegExp(`^${status}: ${person}, ${event}`);
+}

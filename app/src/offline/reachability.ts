@@ -3,6 +3,8 @@ import { onNetworkChange } from '../platform/network';
 import { setOffline, useConnection } from '../stores/connection';
 import { createBackoff } from './backoff';
 
+const STEADY_MS = 30_000;
+
 /** Every request reports whether it reached the server, so asking is all that a probe does. */
 export async function probeServer(): Promise<void> {
   await checkHealth().catch(() => {});
@@ -12,13 +14,17 @@ export async function probeServer(): Promise<void> {
 export function watchReachability(): () => void {
   const backoff = createBackoff();
   let watching = true;
+  let changedAt = 0;
   const probeUntilBack = async (): Promise<void> => {
     await probeServer();
     if (watching && useConnection.getState().offline) backoff.retry(() => void probeUntilBack());
   };
   const stopWatchingState = useConnection.subscribe(({ offline }) => {
-    backoff.reset();
+    // A connection that keeps coming and going is asked ever less often, like one that stays away.
+    if (Date.now() - changedAt > STEADY_MS) backoff.reset();
+    changedAt = Date.now();
     if (offline) backoff.retry(() => void probeUntilBack());
+    else backoff.cancel();
   });
   const stopWatchingNetwork = onNetworkChange((connected) => {
     if (!connected) setOffline(true);

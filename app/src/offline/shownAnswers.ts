@@ -11,13 +11,19 @@ export interface ShownAnswer extends Answer {
 export type ShownEvent<E extends TeamEvent = TeamEvent> = Omit<E, 'answers'> & { answers: ShownAnswer[] };
 
 /** The event with one member's answer changed, and its counts moved to match. */
-export function withAnswer<E extends TeamEvent>(event: E, answer: ShownAnswer): E {
+function withAnswer<E extends TeamEvent>(event: E, answer: ShownAnswer): E {
   const before = event.answers.find((other) => other.memberId === answer.memberId);
   if (!before) return event;
   const counts = { ...event.counts };
   counts[groupOf(before)] -= 1;
   counts[groupOf(answer)] += 1;
   return { ...event, counts, answers: event.answers.map((other) => (other === before ? answer : other)) };
+}
+
+/** The event with an answer that the server gave, unless it already holds a later one. */
+export function withKeptAnswer<E extends TeamEvent>(event: E, answer: Answer): E {
+  const known = event.answers.find((other) => other.memberId === answer.memberId);
+  return known && known.version <= answer.version ? withAnswer(event, answer) : event;
 }
 
 function overlay(answer: Answer, entry: QueuedAnswer): ShownAnswer {

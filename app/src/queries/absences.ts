@@ -5,12 +5,16 @@ import { fetchSchedule, fetchTeamAbsences } from '../api/absences';
 import { serverNow } from '../stores/clock';
 import { refresh, teamKey } from './queryClient';
 
-/** The team's absences that have not ended. Kind and note are null where the caller may not see them. */
-export function useTeamAbsences(team: Team): UseQueryResult<Absence[]> {
-  return useQuery({
+export function teamAbsencesQuery(team: Team): UseQueryOptions<Absence[]> {
+  return {
     queryKey: teamKey(team.id, 'absences', 'all'),
     queryFn: () => fetchTeamAbsences(team.id, dayIn(serverNow(), team.timeZone)),
-  });
+  };
+}
+
+/** The team's absences that have not ended. Kind and note are null where the caller may not see them. */
+export function useTeamAbsences(team: Team): UseQueryResult<Absence[]> {
+  return useQuery(teamAbsencesQuery(team));
 }
 
 export function scheduleQuery(teamId: string, memberId: string): UseQueryOptions<MemberSchedule> {

@@ -1,5 +1,5 @@
 import type { Answer, EventDetail, List, TeamEvent } from '@attendance/core/contract';
-import { MINUTE_MS, toInstant } from '@attendance/core/rules';
+import { toInstant } from '@attendance/core/rules';
 import {
   type InfiniteData,
   type QueryKey,
@@ -8,48 +8,23 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { fetchEvent, fetchPastEvents, fetchUpcomingEvents } from '../api/events';
-import { withAnswer } from '../offline/shownAnswers';
+import { withKeptAnswer } from '../offline/shownAnswers';
 import { serverNow } from '../stores/clock';
 import { usePages } from './paging';
 import { eventKey, queryClient, refresh, teamKey } from './queryClient';
 
-const DETAILS_KEPT_READY = 12;
-const DETAILS_FRESH_MS = 10 * MINUTE_MS;
-
 const upcomingKey = (teamId: string): QueryKey => teamKey(teamId, 'upcoming');
 const pastKey = (teamId: string): QueryKey => teamKey(teamId, 'past');
 
-function detailQuery(
+export function detailQuery(
   teamId: string,
   eventId: string,
 ): { queryKey: QueryKey; queryFn(): Promise<EventDetail> } {
   return { queryKey: eventKey(teamId, eventId), queryFn: () => fetchEvent(eventId) };
 }
 
-/** So that the next events open with no signal. One after another, to leave the line free for taps. */
-async function keepDetailsReady(events: TeamEvent[], signal: AbortSignal): Promise<void> {
-  for (const { teamId, id } of events.slice(0, DETAILS_KEPT_READY)) {
-    if (signal.aborted || !queryClient.getQueryState(upcomingKey(teamId))) return;
-    await queryClient.prefetchQuery({ ...detailQuery(teamId, id), staleTime: DETAILS_FRESH_MS });
-  }
-}
-
-function upcomingQuery(teamId: string): {
-  queryKey: QueryKey;
-  queryFn(context: { signal: AbortSignal }): Promise<TeamEvent[]>;
-} {
-  return {
-    queryKey: upcomingKey(teamId),
-    queryFn: async ({ signal }) => {
-      const events = await fetchUpcomingEvents(teamId);
-      void keepDetailsReady(events, signal);
-      return events;
-    },
-  };
-}
-
 export function useUpcomingEvents(teamId: string): UseQueryResult<TeamEvent[]> {
-  return useQuery(upcomingQuery(teamId));
+  return useQuery({ queryKey: upcomingKey(teamId), queryFn: () => fetchUpcomingEvents(teamId) });
 }
 
 export function usePastEvents(teamId: string): UseInfiniteQueryResult<TeamEvent[]> {
@@ -83,12 +58,9 @@ function patchListed(teamId: string, eventId: string, patch: (event: TeamEvent) 
   }));
 }
 
-/** Puts an answer that the server gave into the list and the detail, unless they hold a later one. */
+/** Puts an answer that the server gave into the list and the detail. */
 export function keepAnswer({ teamId, eventId }: { teamId: string; eventId: string }, answer: Answer): void {
-  const patch = <E extends TeamEvent>(event: E): E => {
-    const known = event.answers.find((other) => other.memberId === answer.memberId);
-    return known && known.version <= answer.version ? withAnswer(event, answer) : event;
-  };
+  const patch = <E extends TeamEvent>(event: E): E => withKeptAnswer(event, answer);
   patchListed(teamId, eventId, patch);
   patchCached<EventDetail>(eventKey(teamId, eventId), patch);
 }

@@ -1,6 +1,5 @@
 import type { LiveMessage } from '@attendance/core/contract';
 import { AppState } from 'react-native';
-import { fetchMe } from '../api/me';
 import { openLiveSocket } from '../api/socket';
 import { probeServer } from '../offline/reachability';
 import { useAnswerQueue } from '../offline/userQueue';
@@ -10,12 +9,12 @@ import { refreshNotices } from '../queries/notices';
 import { refresh, teamKey } from '../queries/queryClient';
 import { refreshTeams } from '../queries/teams';
 import { useConnection } from '../stores/connection';
-import { rememberUser } from '../stores/session';
+import { syncAccount } from './syncAccount';
 
 function catchUp(): void {
   void useAnswerQueue.getState().queue?.resume();
   void refresh();
-  fetchMe().then(rememberUser, () => {});
+  void syncAccount();
 }
 
 function onMessage(message: LiveMessage): void {

@@ -7,3 +7,6 @@ export const CONTROL_HEIGHT = 56;
 
 /** On a wide window the app is a centred column. */
 export const COLUMN_WIDTH = 560;
+
+/** The top band, without the status bar. */
+export const BAND_HEIGHT = 64;

@@ -6,15 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { useDateTexts } from '../../hooks/useDateTexts';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useWriteBlock } from '../../hooks/useWriteBlock';
+import { asSentenceStart } from '../../i18n/dateTexts';
 import type { ScheduledPerson } from '../../queries/myPeople';
 import { useToday } from '../../stores/clock';
 import { GlyphDisc } from '../kit/Avatar';
 import { GlyphButton } from '../kit/GlyphButton';
+import { InfoLine } from '../kit/InfoLine';
 import { Column, Row } from '../kit/Layout';
 import { Inset, Panel } from '../kit/Panel';
 import { Words } from '../kit/Words';
 import { effectsOf } from './absenceEffects';
-import { absenceText, KIND_ICONS } from './absenceTexts';
+import { absenceText, KIND_ICONS, kindText, periodText } from './absenceTexts';
 import { EffectLines } from './EffectLines';
 import { endAbsence } from './endAbsence';
 import { EndAbsenceButton } from './EndAbsenceButton';
@@ -31,7 +33,8 @@ export function AbsenceCard({ person, name, absence }: AbsenceCardProps): ReactN
   const navigation = useNavigation();
   const { team } = person;
   const today = useToday(team.timeZone);
-  const text = absenceText(absence, useDateTexts(), today);
+  const dates = useDateTexts();
+  const text = absenceText(absence, dates, today);
   const blockedBy = useWriteBlock(team);
   const { busy, run } = useServerAction();
   const covered = effectsOf(person, { before: absence, after: absence });
@@ -50,7 +53,9 @@ export function AbsenceCard({ person, name, absence }: AbsenceCardProps): ReactN
           <GlyphDisc icon={KIND_ICONS[absence.kind ?? 'other']} size={44} />
           <Column grow gap={0}>
             <Words look="name">{name}</Words>
-            <Words look="detail">{text}</Words>
+            <Words look="detail" ink="muted">
+              {kindText(absence.kind)}
+            </Words>
           </Column>
         </Row>
         <GlyphButton icon="pencil-outline" label={named(t('common.edit'))} onPress={edit} />
@@ -61,6 +66,7 @@ export function AbsenceCard({ person, name, absence }: AbsenceCardProps): ReactN
           onPress={() => run(() => endAbsence(person, absence, 'delete'))}
         />
       </Row>
+      <InfoLine icon="calendar" text={asSentenceStart(periodText(absence, dates, today))} />
       {absence.note && <Words look="detail">{t('answers.quoted', { reason: absence.note })}</Words>}
       <Inset gap={4}>
         <Words look="label">{t('absences.covers', { count: covered.length })}</Words>

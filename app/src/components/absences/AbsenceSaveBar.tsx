@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SaveBar } from '../../forms/SaveBar';
 import type { CheckedForm } from '../../forms/useCheckedForm';
 import { useDateTexts } from '../../hooks/useDateTexts';
+import { ABSENCE_ICON } from '../answers/statusLook';
 import { ActionButton } from '../kit/ActionButton';
 import { Callout } from '../kit/Callout';
 import { InfoLine } from '../kit/InfoLine';
@@ -34,7 +35,17 @@ export function AbsenceSaveBar({ form, preview, blockedBy }: AbsenceSaveBarProps
   if (standing.length === 0 || blockedBy) {
     // Saving waits for the preview, or it could skip the question.
     const saving = form.saving || (preview.state === 'loading' && !blockedBy);
-    return <SaveBar form={{ ...form, saving, submit: () => save(false) }} blockedBy={blockedBy} />;
+    const count = preview.people
+      .flatMap(({ effects }) => effects)
+      .filter(({ effect }) => effect === 'becomesOut').length;
+    return (
+      <>
+        {count > 0 && (
+          <InfoLine icon={ABSENCE_ICON} ink="out" text={t('absences.effects.becomesOut', { count })} />
+        )}
+        <SaveBar form={{ ...form, saving, submit: () => save(false) }} blockedBy={blockedBy} />
+      </>
+    );
   }
 
   const lines = standing.slice(0, NAMED_ANSWERS).map(({ member, team, event }) => {

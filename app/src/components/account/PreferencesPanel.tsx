@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateMe } from '../../api/me';
 import { useServerAction } from '../../hooks/useServerAction';
+import { syncAccount } from '../../session/syncAccount';
 import { useOffline } from '../../stores/connection';
 import { APPEARANCES, usePreferences } from '../../stores/preferences';
 import { rememberUser, useUser } from '../../stores/session';
@@ -28,8 +29,7 @@ export function PreferencesPanel({ serverSendsMail }: { serverSendsMail: boolean
         value={preferences.language}
         onChange={(language) => {
           usePreferences.setState({ language });
-          // The server words notices and mail.
-          tellServer({ language });
+          void syncAccount();
         }}
       />
       <ChoiceField

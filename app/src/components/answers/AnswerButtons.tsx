@@ -16,21 +16,21 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    paddingHorizontal: 4,
+    paddingHorizontal: 1,
     paddingVertical: 3,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: palette.outline,
   },
   large: { flex: 1, minHeight: 56 },
-  compact: { flexGrow: 1, minWidth: 56 },
-  compactRow: { flexGrow: 1 },
+  compact: { flex: 1 },
+  compactRow: { flex: 1 },
   // A closed answer must stay as readable as an open one.
   chosen: { opacity: 1 },
   automatic: {
     borderStyle: 'dashed',
     borderWidth: 2,
-    paddingHorizontal: 3,
+    paddingHorizontal: 0,
     paddingVertical: 2,
     backgroundColor: palette.out.wash,
   },
@@ -91,6 +91,8 @@ export function AnswerButtons(props: AnswerButtonsProps): ReactNode {
               ink={filled ? 'onFill' : 'text'}
               centered
               maxFontSizeMultiplier={1.4}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {label}
             </Words>

@@ -25,7 +25,7 @@ export interface PersonAnswerProps {
 
 const styles = StyleSheet.create({
   who: { flexGrow: 1, flexBasis: 72 },
-  buttons: { flexBasis: 196, flexGrow: 0.2 },
+  buttons: { flexBasis: 186, flexGrow: 0.15 },
   links: { justifyContent: 'space-between' },
 });
 

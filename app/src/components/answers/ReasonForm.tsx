@@ -2,6 +2,7 @@ import { type AnswerStatus, LIMITS } from '@attendance/core/rules';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFault } from '../../i18n/failures';
+import { useSheetGuard } from '../../stores/sheets';
 import { ActionButton } from '../kit/ActionButton';
 import { Chip } from '../kit/Chips';
 import { Field } from '../kit/Field';
@@ -23,6 +24,7 @@ interface ReasonFormProps {
 export function ReasonForm({ status, reason, onSave }: ReasonFormProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(reason);
+  useSheetGuard(typed !== reason);
   const tooLong = [...typed.trim()].length > LIMITS.reason;
   const save = (): void => {
     if (!tooLong) onSave(typed.trim() || null);

@@ -4,14 +4,22 @@ import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TOUCH_SIZE } from '../../theme/metrics';
+import { BAND_HEIGHT, TOUCH_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { GlyphButton } from './GlyphButton';
 import { Row } from './Layout';
 import { Words } from './Words';
 
+const BAND_PADDING = (BAND_HEIGHT - TOUCH_SIZE) / 2;
+
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8, paddingBottom: 10 },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingBottom: BAND_PADDING,
+  },
   slot: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
   title: { flex: 1 },
 });
@@ -22,7 +30,7 @@ export function AccentGradient(props: ViewProps): ReactNode {
 
 /** The gradient that reaches under the status bar, for a header with a layout of its own. */
 export function Band({ children }: { children: ReactNode }): ReactNode {
-  const paddingTop = useSafeAreaInsets().top + 10;
+  const paddingTop = useSafeAreaInsets().top + BAND_PADDING;
   return <AccentGradient style={[styles.band, { paddingTop }]}>{children}</AccentGradient>;
 }
 

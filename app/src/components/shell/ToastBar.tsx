@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToasts } from '../../stores/toasts';
-import { COLUMN_WIDTH, RADIUS } from '../../theme/metrics';
+import { BAND_HEIGHT, COLUMN_WIDTH, RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { GlyphButton } from '../kit/GlyphButton';
 import { Row } from '../kit/Layout';
@@ -32,7 +32,8 @@ const useStyles = themedStyles((palette) => ({
 export function ToastBar(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + 6;
+  // Below the top band, whose back button must stay within reach.
+  const top = useSafeAreaInsets().top + BAND_HEIGHT + 6;
   const toast = useToasts((toasts) => toasts.toast);
 
   useEffect(() => {

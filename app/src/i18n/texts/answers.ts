@@ -22,7 +22,7 @@ export const answers = bothLanguages(
     reason: 'Reason',
     reasonPrivacy: 'Only the player, their parents and the coaches see this.',
     quick: {
-      ill: 'Ill',
+      ill: 'Sick',
       injured: 'Injured',
       school: 'School',
       work: 'Work',
@@ -72,9 +72,9 @@ export const answers = bothLanguages(
   },
   {
     group: {
-      in: 'Dabei',
+      in: 'Zusage',
       unsure: 'Unsicher',
-      out: 'Nicht dabei',
+      out: 'Absage',
       none: 'Keine Antwort',
     },
     buttonName: '{{status}}: {{name}}, {{event}}',
@@ -103,8 +103,8 @@ export const answers = bothLanguages(
     quoted: '„{{reason}}“',
     pending: 'Wird gesendet',
     despiteAbsence: '{{status}} trotz Abwesenheit',
-    byAbsence: 'Nicht dabei (abwesend)',
-    byNamedAbsence: 'Nicht dabei (abwesend): {{absence}}',
+    byAbsence: 'Absage (abwesend)',
+    byNamedAbsence: 'Absage (abwesend): {{absence}}',
     by: {
       you: 'Von dir, {{when}}',
       self: 'Geantwortet {{when}}',
@@ -133,11 +133,11 @@ export const answers = bothLanguages(
     closed: {
       deadline_passed: 'Frist abgelaufen',
       answers_locked: 'Antworten sind gesperrt',
-      event_cancelled: 'Termin abgesagt',
+      event_cancelled: 'Fällt aus',
       team_read_only: 'Schreibgeschützt',
     },
     coachMayChange: '{{state}}. Als Trainerteam kannst du Antworten noch ändern.',
-    counts: '{{in}} dabei, {{unsure}} unsicher, {{out}} nicht dabei, {{none}} ohne Antwort',
+    counts: 'Zusagen: {{in}}, unsicher: {{unsure}}, Absagen: {{out}}, ohne Antwort: {{none}}',
     answerFor: 'Für {{name}} antworten',
   },
 );

@@ -51,7 +51,7 @@ export const refusals = bothLanguages(
     not_found: 'Das gibt es nicht mehr, oder du hast keinen Zugriff mehr.',
     deadline_passed: 'Die Frist ist abgelaufen. Änderungen gehen nur über das Trainerteam.',
     answers_locked: 'Die Antworten sind gesperrt. Änderungen gehen nur über das Trainerteam.',
-    event_cancelled: 'Dieser Termin ist abgesagt.',
+    event_cancelled: 'Dieser Termin fällt aus.',
     answer_changed: 'Jemand anderes hat diese Antwort inzwischen geändert.',
     car_full: 'Dieses Auto ist voll.',
     already_in_car: 'Diese Person sitzt schon in einem Auto.',

@@ -25,7 +25,7 @@ export const signin = bothLanguages(
     unsentText: 'Signing out deletes unsent answers from this device, and your coach will not see them.',
   },
   {
-    tagline: 'Dabei, unsicher oder nicht dabei: ein Tipp genügt.',
+    tagline: 'Zu- oder absagen mit einem Tipp.',
     email: 'E-Mail-Adresse',
     emailHint: 'Du bekommst einen 6-stelligen Code. Ganz ohne Passwort.',
     sendCode: 'Code senden',

@@ -101,12 +101,17 @@ function AbsenceForm({ people, editing }: AbsenceFormProps): ReactNode {
         ) : (
           <WhoField label={t('absences.who')} people={people} {...form.bind('memberIds')} />
         )}
-        <ChoiceField label={t('absences.kind')} choices={kinds} {...form.bind('kind')} />
+        <ChoiceField
+          label={t('absences.kind')}
+          hint={t('absences.privacy')}
+          choices={kinds}
+          {...form.bind('kind')}
+        />
         <PeriodFields form={form} today={today} />
       </Panel>
       <AbsencePreview preview={preview} />
       <Panel>
-        <Field multiline label={t('absences.note')} hint={t('absences.privacy')} {...form.bind('note')} />
+        <Field multiline label={t('absences.note')} {...form.bind('note')} />
       </Panel>
       {editing && absencePhase(editing.absence, today) === 'current' && (
         <EndAbsenceButton how="back" {...editing} onEnded={leave} />

@@ -19,6 +19,7 @@ import { TeamBand } from '../../components/schedule/TeamBand';
 import { useTeam } from '../../hooks/useTeam';
 import { useWriteBlock } from '../../hooks/useWriteBlock';
 import { useUpcomingEvents } from '../../queries/events';
+import { useKeepReady } from '../../queries/keepReady';
 import { serverNow, useByClock } from '../../stores/clock';
 
 const renderRow = ({ item }: { item: TeamEvent }): ReactElement => <EventRow event={item} />;
@@ -70,6 +71,7 @@ export function AgendaScreen(): ReactNode {
   const blockedBy = useWriteBlock(team);
   const query = useUpcomingEvents(team.id);
   const events = useNotOver(dataOf(query));
+  useKeepReady(team, events, query.dataUpdatedAt);
   // Fixed when it is switched on: a row that vanished on a tap would put the next one under the thumb.
   const [only, setOnly] = useState<Set<string> | null>(null);
 
