@@ -54,13 +54,19 @@ export const editor = bothLanguages(
       action: 'Cancel event',
       title: 'Cancel this event?',
       text: 'It stays in the list, marked as cancelled, and can be restored. Those who answered are told.',
-      done: 'Event cancelled.',
+      done: {
+        this: 'Event cancelled.',
+        following: 'Events cancelled.',
+      },
     },
     restore: {
       action: 'Restore event',
       title: 'Restore this event?',
       text: 'It takes place again, with the answers given so far.',
-      done: 'Event restored.',
+      done: {
+        this: 'Event restored.',
+        following: 'Events restored.',
+      },
     },
     delete: {
       action: 'Delete event',
@@ -70,9 +76,11 @@ export const editor = bothLanguages(
       answers_other: 'It has {{count}} answers, which are deleted with it.',
       following: 'Following events take their answers with them.',
       attendance: 'Its attendance leaves the statistics.',
-      done: 'Event deleted.',
+      done: {
+        this: 'Event deleted.',
+        following: 'Events deleted.',
+      },
     },
-    keep: 'Go back',
   },
   {
     editTitle: 'Termin bearbeiten',
@@ -127,13 +135,19 @@ export const editor = bothLanguages(
       action: 'Termin absagen',
       title: 'Termin absagen?',
       text: 'Er bleibt als abgesagt in der Liste und lässt sich wiederherstellen. Wer geantwortet hat, wird benachrichtigt.',
-      done: 'Termin abgesagt.',
+      done: {
+        this: 'Termin abgesagt.',
+        following: 'Termine abgesagt.',
+      },
     },
     restore: {
       action: 'Termin wiederherstellen',
       title: 'Termin wiederherstellen?',
       text: 'Er findet wieder statt, mit den bisherigen Antworten.',
-      done: 'Termin wiederhergestellt.',
+      done: {
+        this: 'Termin wiederhergestellt.',
+        following: 'Termine wiederhergestellt.',
+      },
     },
     delete: {
       action: 'Termin löschen',
@@ -143,8 +157,10 @@ export const editor = bothLanguages(
       answers_other: 'Er hat {{count}} Antworten, die mit gelöscht werden.',
       following: 'Mit den folgenden Terminen werden auch deren Antworten gelöscht.',
       attendance: 'Seine Anwesenheit fällt aus der Statistik.',
-      done: 'Termin gelöscht.',
+      done: {
+        this: 'Termin gelöscht.',
+        following: 'Termine gelöscht.',
+      },
     },
-    keep: 'Zurück',
   },
 );
