@@ -33,3 +33,15 @@ export interface SelectionFillProps {
   selected: boolean;
   color: string;
 }
+
+/** Where a tapped notice leads. */
+export interface NoticeTarget {
+  teamId: string;
+  eventId: string | null;
+}
+
+export interface NoticeDisplay {
+  show(notice: NoticeTarget & { id: string; text: string; silent: boolean }): Promise<void>;
+  /** Also takes away what is still shown, which the next user of the device must not see. */
+  close(): void;
+}
