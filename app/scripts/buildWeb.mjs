@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { APP_FOLDER, runExpo } from './expo.mjs';
+import { cutWebFonts } from './webFonts.mjs';
 
 const target = resolve(process.argv[2] ?? join(APP_FOLDER, 'dist'));
 // Expo exports only into the project, and a server that is running keeps its files until the new ones are whole.
@@ -19,11 +20,12 @@ async function writeCompressed(file) {
 }
 
 try {
+  process.env.WEB_FONTS = await cutWebFonts();
   runExpo('export', '--platform', 'web', '--output-dir', staging);
   await generateSW({
     globDirectory: staging,
     globPatterns: ['**/*.{html,js,ttf,png,ico}'],
-    // The default leaves out paths with node_modules, where the fonts come from.
+    // The default leaves out paths with node_modules, where some assets come from.
     globIgnores: [],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,

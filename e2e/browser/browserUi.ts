@@ -21,7 +21,7 @@ function readDeviceStore(): Promise<string> {
     const opening = indexedDB.open('attendance');
     opening.onsuccess = () => {
       const reading = opening.result.transaction('entries').objectStore('entries').getAll();
-      reading.onsuccess = () => resolve(reading.result.join('\n'));
+      reading.onsuccess = () => resolve([...reading.result, ...Object.values(localStorage)].join('\n'));
     };
   });
 }

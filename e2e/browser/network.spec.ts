@@ -9,7 +9,7 @@ async function playerOnHome({ ui, world }: Stage) {
   const training = await world.event(coach, team);
   const derby = await world.event(coach, team, { title: 'Derby', startsAt: world.at(5) });
   await enterTeam(ui, player, team);
-  await ui.see('2 need an answer');
+  await ui.see('2 to answer');
   const statuses = () =>
     Promise.all(
       [training, derby].map(async (event) => (await world.answerOf(coach, event, player.memberId))?.status),
@@ -24,7 +24,7 @@ test('two tabs keep each other’s queued answers', async ({ ui, world, context 
   const secondTab = await context.newPage();
   const second = browserUi(secondTab, world.url);
   await second.launch();
-  await second.see('2 need an answer');
+  await second.see('2 to answer');
   await ui.setOffline(true);
   await Promise.all([
     ui.tap(answerButton('In', 'Paul Player')),

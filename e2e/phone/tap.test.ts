@@ -23,13 +23,14 @@ test('a tap on Home gives a haptic tick, and redraws its own event and no other,
     await world.event(coach, team, { title, startsAt: world.at(3 + index) });
   }
   await enterTeam(ui, coach, team);
-  await ui.see('3 need an answer');
+  await ui.see('3 to answer');
 
   mockDrawn.length = 0;
   await ui.tap(answerButton('In', 'Carla Coach', 'Tactics'));
   await ui.see('By you');
   // The team list's count comes last, after the live message.
   await eventually(async () => expect(await ui.storedOnDevice()).toContain('"unansweredEvents":2'));
+  await new Promise((resolve) => setTimeout(resolve, 200));
 
   expect(new Set(mockDrawn)).toEqual(new Set(['Tactics']));
   expect(require('expo-haptics').selectionAsync).toHaveBeenCalledTimes(1);

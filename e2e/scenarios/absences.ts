@@ -50,7 +50,7 @@ async function addThenDelete(stage: Stage) {
   await ui.see('No absences');
   await standing('none', 'none', 'none');
   await ui.tap('Home');
-  await ui.see('3 need an answer');
+  await ui.see('3 to answer');
 }
 
 export const scenarios = [
@@ -66,7 +66,7 @@ export const scenarios = [
       const { ui } = stage;
       const { team, player, absent, standing } = await week(stage);
       await enterTeam(ui, player, team);
-      await ui.see('3 need an answer');
+      await ui.see('3 to answer');
       await absent(3, 5);
       await ui.see('Out (absence): Holiday');
       await ui.tap(answerButton('In', 'Paul Player', 'Fitness'));

@@ -100,10 +100,10 @@ export const scenarios = [
     await world.event(coach, team, { title: 'Tactics', startsAt: world.at(4) });
     await world.event(coach, team, { title: 'Sprints', startsAt: world.at(5) });
     await enterTeam(ui, player, team);
-    await ui.tap('2 need an answer');
+    await ui.tap('2 to answer');
     await ui.seeNo('Fitness');
     await ui.tap(answerButton('In', 'Paul Player', 'Tactics'));
-    await ui.seeControl('1 needs an answer', { checked: true });
+    await ui.seeControl('1 to answer', { checked: true });
     await ui.seeInOrder(['Tactics', 'Sprints']);
     await ui.tap('Lions, switch team');
     await ui.see('1 event to answer');

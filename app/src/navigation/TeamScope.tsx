@@ -5,7 +5,7 @@ import { EmptyState } from '../components/kit/EmptyState';
 import { NotLoaded } from '../components/kit/Loaded';
 import { Page } from '../components/kit/Page';
 import { TeamContext } from '../hooks/useTeam';
-import { useTeams } from '../queries/teams';
+import { useTeamById } from '../queries/teams';
 import { useAccount } from '../stores/session';
 import { openTeam } from './navigator';
 
@@ -21,8 +21,8 @@ interface TeamScopeProps {
 export function TeamScope({ teamId, otherwise, children }: TeamScopeProps): ReactNode {
   const { t } = useTranslation();
   const id = useAccount((account) => teamId ?? account.currentTeamId);
-  const teams = useTeams();
-  const team = teams.data?.find((candidate) => candidate.id === id);
+  const query = useTeamById(id);
+  const team = query.data;
   if (team) {
     return (
       <TeamContext key={team.id} value={team}>
@@ -33,7 +33,7 @@ export function TeamScope({ teamId, otherwise, children }: TeamScopeProps): Reac
   return (
     otherwise ?? (
       <Page title={t('common.appName')}>
-        {teams.data && !teams.isFetching ? (
+        {team === null && !query.isFetching ? (
           <EmptyState
             icon="account-group-outline"
             title={t('common.notLoaded')}
@@ -42,7 +42,7 @@ export function TeamScope({ teamId, otherwise, children }: TeamScopeProps): Reac
             <ActionButton label={t('teams.title')} onPress={() => openTeam(null)} />
           </EmptyState>
         ) : (
-          <NotLoaded query={teams} />
+          <NotLoaded query={query} />
         )}
       </Page>
     )

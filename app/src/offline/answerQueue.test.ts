@@ -14,7 +14,7 @@ const tap = (opId, status, rest = {}) => ({
 
 function setUp(disk = { text: null, full: false }) {
   const requests = [];
-  const state = { shown: [] };
+  const state = { shown: [], online: true };
   const queue = createAnswerQueue({
     async updateStored(change) {
       if (disk.full) throw new Error('Disk full');
@@ -26,6 +26,7 @@ function setUp(disk = { text: null, full: false }) {
         requests.push({ entry, storedBefore: JSON.parse(disk.text), resolve, refuse });
       }),
     keep: async () => {},
+    online: () => state.online,
     show: (entries) => (state.shown = entries),
     onRefused() {},
     backoff: createBackoff(),
@@ -63,6 +64,23 @@ test('unsent taps collapse into the last, which builds on the version of the one
     ['c', 1],
   ]);
   expect(state.shown).toEqual([]);
+});
+
+test('offline, taps on one pair collapse into one request, and pairs go out in order', async () => {
+  const { queue, requests, sent, state } = setUp();
+  state.online = false;
+  await queue.add(tap('a', 'in'));
+  await queue.add(tap('b', 'in', { memberId: 'lou' }));
+  await queue.add(tap('c', 'out'));
+  state.online = true;
+  await queue.resume();
+  await pass();
+  requests[0].resolve({ version: 1 });
+  await pass();
+  expect(sent()).toEqual([
+    ['b', 0],
+    ['c', 0],
+  ]);
 });
 
 test('an Undo after its tap was saved builds on that tap', async () => {

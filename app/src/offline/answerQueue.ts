@@ -24,6 +24,8 @@ export interface QueueParts {
   send(entry: QueuedAnswer): Promise<Answer>;
   /** Keeps the server's answer on the device. The tap leaves the queue only after this. */
   keep(entry: QueuedAnswer, answer: Answer): Promise<void>;
+  /** While this is false nothing is sent, so taps on one pair collapse. `resume` starts again. */
+  online(): boolean;
   show(queue: Queue): void;
   onRefused(entry: QueuedAnswer): void;
   backoff: Backoff;
@@ -98,10 +100,8 @@ export function createAnswerQueue(parts: QueueParts): AnswerQueue {
     sending = true;
     parts.backoff.cancel();
     try {
-      while (!stopped && nextToSend(stored)) {
-        await apply(withNextSent);
-        const entry = nextToSend(stored);
-        if (!stopped && entry?.state === 'sent') await deliver(entry);
+      for (let next = nextToSend(stored); next && !stopped && parts.online(); next = nextToSend(stored)) {
+        await (next.state === 'sent' ? deliver(next) : apply(withNextSent));
       }
       parts.backoff.reset();
     } catch {
@@ -114,7 +114,9 @@ export function createAnswerQueue(parts: QueueParts): AnswerQueue {
   return {
     async add(tap) {
       const baseVersion = Math.max(tap.baseVersion, ownVersions.get(pairKey(tap)) ?? 0);
-      await apply((queue) => withTap(queue, { ...tap, baseVersion }));
+      // Marking it as sent in the same step spares a second write before the request.
+      const advance = parts.online() ? withNextSent : (queue: Queue): Queue => queue;
+      await apply((queue) => advance(withTap(queue, { ...tap, baseVersion })));
       void sendAll();
     },
     dismiss: (opId) => apply((queue) => without(queue, opId)),

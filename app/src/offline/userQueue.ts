@@ -1,12 +1,14 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { sendAnswer } from '../api/answers';
 import { deviceStore } from '../platform/deviceStore';
 import { keepAnswer, refreshEvent } from '../queries/events';
 import { refreshTeams } from '../queries/teams';
+import { useConnection } from '../stores/connection';
 import { type AnswerQueue, createAnswerQueue } from './answerQueue';
 import { createBackoff } from './backoff';
 import { cacheWritten } from './cache';
-import type { QueuedAnswer } from './queuedAnswers';
+import { isRefused, type QueuedAnswer } from './queuedAnswers';
 
 interface UserQueue {
   entries: readonly QueuedAnswer[];
@@ -18,6 +20,15 @@ export const useAnswerQueue = create<UserQueue>(() => ({ entries: [], queue: nul
 
 const storageKey = (userId: string): string => `queue/1/${userId}`;
 
+/** A tap looks the same whether it is stored or sent, so those steps keep its object and redraw nothing. */
+function show(queue: readonly QueuedAnswer[]): void {
+  const shown = useAnswerQueue.getState().entries;
+  const entries = queue.map(
+    (entry) => shown.find((old) => old.opId === entry.opId && isRefused(old) === isRefused(entry)) ?? entry,
+  );
+  if (!shallow(entries, shown)) useAnswerQueue.setState({ entries });
+}
+
 /** The queue is tied to this user's key and token, so it can never be sent as someone else. */
 export async function openUserQueue(userId: string, token: string): Promise<() => void> {
   const queue = createAnswerQueue({
@@ -27,7 +38,8 @@ export async function openUserQueue(userId: string, token: string): Promise<() =
       keepAnswer(entry, answer);
       await cacheWritten();
     },
-    show: (entries) => useAnswerQueue.setState({ entries }),
+    online: () => !useConnection.getState().offline,
+    show,
     onRefused(entry) {
       void refreshEvent(entry.teamId, entry.eventId);
       void refreshTeams();

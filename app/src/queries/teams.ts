@@ -26,6 +26,17 @@ export function useTeams(): UseQueryResult<Team[]> {
   return useQuery(teamsQuery);
 }
 
+/** Null when the user is not in it. The count belongs to the team list: it moves with every tap, and would redraw all. */
+export function useTeamById(teamId: string | null): UseQueryResult<Team | null> {
+  return useQuery({
+    ...teamsQuery,
+    select(teams) {
+      const team = teams.find(({ id }) => id === teamId);
+      return team ? { ...team, unansweredEvents: 0 } : null;
+    },
+  });
+}
+
 export function refreshTeams(): Promise<void> {
   return refresh(teamsQuery.queryKey);
 }

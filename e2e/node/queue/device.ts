@@ -18,6 +18,7 @@ export class Device {
   queue!: AnswerQueue;
   /** The app shows no screen before it has read the queue. */
   launched = false;
+  private online = true;
   entries: readonly QueuedAnswer[] = [];
   cache = new Map<string, EventDetail>();
   diskWrites: (() => void)[] = [];
@@ -52,11 +53,17 @@ export class Device {
         return this.onDisk(() => void this.storedCache.set(eventId, event));
       },
       show: (entries) => (this.entries = entries),
+      online: () => this.online,
       onRefused() {},
       backoff: { retry: (task) => (timer.retry = task), cancel, reset: cancel },
     });
     this.launched = false;
     void this.queue.resume().then(() => (this.launched = true));
+  }
+
+  setOnline(online: boolean) {
+    this.online = online;
+    if (online) void this.queue.resume();
   }
 
   async refetch(eventId: string) {

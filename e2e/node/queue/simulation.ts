@@ -136,6 +136,7 @@ export async function simulate(
     [6, (device) => device.timer.retry?.()],
     [3, (device) => device.refetch(pick(events).id)],
     [1, (device) => device.restart()],
+    [2, (device) => device.setOnline(pick([true, true, false]))],
     [
       2,
       (device) => {
@@ -160,6 +161,8 @@ export async function simulate(
       await observe();
     }
     // The network heals.
+    devices.forEach((device) => device.setOnline(true));
+    await observe();
     while (
       requests.length + responses.length > 0 ||
       devices.some((device) => device.diskWrites[0] ?? device.timer.retry)

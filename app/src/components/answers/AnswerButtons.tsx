@@ -1,6 +1,7 @@
 import { ANSWER_STATUSES, type AnswerStatus } from '@attendance/core/rules';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { SelectionFill } from '../../platform/SelectionFill';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/usePalette';
@@ -48,57 +49,82 @@ interface AnswerButtonsProps {
   onTap(status: AnswerStatus): void;
 }
 
-export function AnswerButtons(props: AnswerButtonsProps): ReactNode {
-  const { name, eventName: event, automatic, disabled, compact, onTap } = props;
+interface AnswerButtonProps extends Pick<
+  AnswerButtonsProps,
+  'name' | 'eventName' | 'disabled' | 'compact' | 'onTap'
+> {
+  status: AnswerStatus;
+  look: 'idle' | 'filled' | 'automatic';
+}
+
+const AnswerButton = memo(function AnswerButton(props: AnswerButtonProps): ReactNode {
+  const { status, look, name, eventName: event, disabled, compact, onTap } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const filled = look === 'filled';
+  const label = t(`answers.group.${status}`);
+  const { fill, ink } = palette[status];
+  return (
+    <Tappable
+      role="radio"
+      aria-label={t('answers.buttonName', { status: label, name, event })}
+      aria-checked={look !== 'idle'}
+      disabled={disabled}
+      onPress={() => onTap(status)}
+      style={[
+        styles.button,
+        compact ? styles.compact : styles.large,
+        look !== 'idle' && [styles.chosen, { borderColor: ink }],
+        look === 'automatic' && styles.automatic,
+      ]}
+    >
+      <SelectionFill selected={filled} color={fill} />
+      <Glyph
+        name={look === 'automatic' ? ABSENCE_ICON : GROUP_ICONS[status]}
+        size={compact ? 18 : 22}
+        color={filled ? palette.onFill : ink}
+      />
+      <Words
+        look={compact ? 'tag' : 'label'}
+        ink={filled ? 'onFill' : 'text'}
+        centered
+        maxFontSizeMultiplier={1.4}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {label}
+      </Words>
+    </Tappable>
+  );
+});
+
+export function AnswerButtons({
+  status: chosen,
+  automatic,
+  onTap,
+  ...shared
+}: AnswerButtonsProps): ReactNode {
+  const styles = useStyles();
+  // One identity for good, so that a tap redraws only the buttons that change.
+  const tap = useLatestCallback(onTap);
+  const chosenLook = automatic ? 'automatic' : 'filled';
   return (
     <Row
-      gap={compact ? 6 : 8}
+      gap={shared.compact ? 6 : 8}
       role="radiogroup"
-      aria-label={`${name}, ${event}`}
-      style={compact && styles.compactRow}
+      aria-label={`${shared.name}, ${shared.eventName}`}
+      style={shared.compact && styles.compactRow}
     >
-      {ANSWER_STATUSES.map((status) => {
-        const chosen = status === props.status;
-        const filled = chosen && !automatic;
-        const label = t(`answers.group.${status}`);
-        const { fill, ink } = palette[status];
-        return (
-          <Tappable
-            key={status}
-            role="radio"
-            aria-label={t('answers.buttonName', { status: label, name, event })}
-            aria-checked={chosen}
-            disabled={disabled}
-            onPress={() => onTap(status)}
-            style={[
-              styles.button,
-              compact ? styles.compact : styles.large,
-              chosen && [styles.chosen, { borderColor: ink }],
-              chosen && automatic && styles.automatic,
-            ]}
-          >
-            <SelectionFill selected={filled} color={fill} />
-            <Glyph
-              name={chosen && automatic ? ABSENCE_ICON : GROUP_ICONS[status]}
-              size={compact ? 18 : 22}
-              color={filled ? palette.onFill : ink}
-            />
-            <Words
-              look={compact ? 'tag' : 'label'}
-              ink={filled ? 'onFill' : 'text'}
-              centered
-              maxFontSizeMultiplier={1.4}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {label}
-            </Words>
-          </Tappable>
-        );
-      })}
+      {ANSWER_STATUSES.map((status) => (
+        <AnswerButton
+          key={status}
+          {...shared}
+          status={status}
+          look={status === chosen ? chosenLook : 'idle'}
+          onTap={tap}
+        />
+      ))}
     </Row>
   );
 }

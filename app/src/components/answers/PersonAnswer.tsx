@@ -2,7 +2,7 @@ import type { Team, TeamEvent } from '@attendance/core/contract';
 import { explicitPart } from '@attendance/core/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { nameOf } from '../../offline/queueAnswer';
 import type { ShownAnswer } from '../../offline/shownAnswers';
 import { ActionButton } from '../kit/ActionButton';
@@ -23,9 +23,11 @@ export interface PersonAnswerProps {
   size: 'row' | 'card' | 'full';
 }
 
+const ROW_BUTTONS_WIDTH = 186;
+
 const styles = StyleSheet.create({
-  who: { flexGrow: 1, flexBasis: 72 },
-  buttons: { flexBasis: 186, flexGrow: 0.15 },
+  who: { flexGrow: 6, flexBasis: 104 },
+  buttons: { flexGrow: 1, maxWidth: '100%' },
   links: { justifyContent: 'space-between' },
 });
 
@@ -77,9 +79,12 @@ export function PersonAnswer({
   return (
     <Column gap={6}>
       {compact ? (
-        <Row>
+        // On a narrow phone, or with large text, the buttons go under the name.
+        <Row wrap>
           {who}
-          <Row style={styles.buttons}>{buttons}</Row>
+          <Row style={[styles.buttons, { flexBasis: ROW_BUTTONS_WIDTH * PixelRatio.getFontScale() }]}>
+            {buttons}
+          </Row>
         </Row>
       ) : (
         <>

@@ -20,7 +20,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 function initialsOf(name: string): string {
-  const letters = name.split(/\s+/).map((word) => [...word][0] ?? '');
+  const letters = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
   return letters.slice(0, 2).join('').toUpperCase();
 }
 

@@ -1,6 +1,6 @@
 import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
 import createIconSet from '@expo/vector-icons/createIconSet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import glyphs from './glyphs.json';
 
@@ -10,7 +10,7 @@ export type GlyphName = keyof typeof glyphs;
 const MaterialIcon = createIconSet(glyphs, 'material-community', font);
 
 /** Decoration: the control or text beside it carries the name. The box keeps its size while the font loads. */
-export function Glyph({
+export const Glyph = memo(function Glyph({
   name,
   color,
   size = 20,
@@ -24,4 +24,4 @@ export function Glyph({
       <MaterialIcon name={name} color={color} size={size} style={{ lineHeight: size }} />
     </View>
   );
-}
+});

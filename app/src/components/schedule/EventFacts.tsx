@@ -64,7 +64,7 @@ export const EventFacts = memo(function EventFacts({
   const texts = useEventTexts(event);
   const near = Math.abs(daysBetween(today, texts.firstDay)) <= 1;
   const day = near ? `${asSentenceStart(dates.nearDay(texts.firstDay, today))}, ${texts.days}` : texts.days;
-  const kind = [t(`schedule.types.${event.type}`), event.homeAway && t(`schedule.${event.homeAway}`)];
+  const kind = event.homeAway ? t(`schedule.${event.homeAway}`) : t(`schedule.types.${event.type}`);
   const elsewhere =
     wallClock(event.startsAt, deviceTimeZone()).time !== wallClock(event.startsAt, timeZone).time;
 
@@ -76,9 +76,9 @@ export const EventFacts = memo(function EventFacts({
           <Words look="title" style={event.cancelled && eventStyles.cancelled}>
             {event.title}
           </Words>
-          {(event.homeAway || kind[0] !== event.title) && (
+          {kind !== event.title && (
             <Words look="caption" ink="muted">
-              {kind.filter(Boolean).join(' · ')}
+              {kind}
             </Words>
           )}
         </Column>

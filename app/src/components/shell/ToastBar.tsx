@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,7 +34,8 @@ export function ToastBar(): ReactNode {
   const styles = useStyles();
   // Below the top band, whose back button must stay within reach.
   const top = useSafeAreaInsets().top + BAND_HEIGHT + 6;
-  const toast = useToasts((toasts) => toasts.toast);
+  // A frame later, so that the button that was tapped is drawn first.
+  const toast = useDeferredValue(useToasts((toasts) => toasts.toast));
 
   useEffect(() => {
     if (!toast) return undefined;
