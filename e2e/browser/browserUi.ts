@@ -45,6 +45,8 @@ export function browserUi(page: Page, url: string): Ui {
       if (disabled !== undefined) await expect(control).toBeEnabled({ enabled: !disabled });
     },
     seeValue: (label, value) => expect(field(label)).toHaveValue(value),
+    openNotice: (wanted) =>
+      page.getByRole('status').filter({ hasText: wanted }).getByRole('button', { name: 'Open' }).click(),
     async setOffline(offline) {
       if (offline) await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
       await page.context().setOffline(offline);

@@ -109,3 +109,24 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' },
 }));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  async getDevicePushTokenAsync() {
+    if (!mockPhone().pushToken) throw new Error('This build has no push credentials');
+    return { type: require('react-native').Platform.OS, data: mockPhone().pushToken };
+  },
+  scheduleNotificationAsync: async (request) => void mockPhone().notifications.push(request),
+  dismissAllNotificationsAsync: async () => void mockPhone().notifications.splice(0),
+  getLastNotificationResponse: () => mockPhone().lastNotificationTap,
+  clearLastNotificationResponse: () => void (mockPhone().lastNotificationTap = null),
+  addNotificationResponseReceivedListener(listener) {
+    const { notificationListeners } = mockPhone();
+    notificationListeners.add(listener);
+    return { remove: () => notificationListeners.delete(listener) };
+  },
+}));

@@ -7,6 +7,10 @@ function newPhone() {
     link: null as string | null,
     timeZone: 'Europe/Berlin',
     offline: false,
+    pushToken: null as string | null,
+    notifications: [] as { content: { body: string } }[],
+    lastNotificationTap: null as object | null,
+    notificationListeners: new Set<(tap: object) => void>(),
     networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
     sockets: new Set<{ terminate(): void }>(),
   };

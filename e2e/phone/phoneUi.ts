@@ -105,6 +105,12 @@ export const phoneUi: Ui = {
       if (disabled !== undefined) expect(isDisabled(control)).toBe(disabled);
     }),
   seeValue: (label, value) => step(() => expect(field(label).props.value).toBe(value)),
+  openNotice: (text) =>
+    step(() => {
+      const request = phone().notifications.find(({ content }) => content.body.includes(text));
+      if (!request) throw new Error(`No notification "${text}"`);
+      phone().notificationListeners.forEach((listener) => listener({ notification: { request } }));
+    }),
   async setOffline(offline) {
     phone().offline = offline;
     if (offline) phone().sockets.forEach((socket) => socket.terminate());

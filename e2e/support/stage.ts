@@ -24,6 +24,8 @@ export interface Ui {
   seeInOrder(texts: string[]): Promise<void>;
   seeControl(name: Text, state?: { checked?: boolean; disabled?: boolean }): Promise<void>;
   seeValue(label: string, value: string): Promise<void>;
+  /** Taps the phone's notification, or the web's toast, that holds this text. */
+  openNotice(text: string): Promise<void>;
   setOffline(offline: boolean): Promise<void>;
   /** Every value in the device's cache and queue, as one text. */
   storedOnDevice(): Promise<string>;

@@ -9,6 +9,7 @@ import { refreshNotices } from '../queries/notices';
 import { refresh, teamKey } from '../queries/queryClient';
 import { refreshTeams } from '../queries/teams';
 import { useConnection } from '../stores/connection';
+import { startNoticeAlerts } from './notifications';
 import { syncAccount } from './syncAccount';
 
 function catchUp(): void {
@@ -34,7 +35,14 @@ function onMessage(message: LiveMessage): void {
 
 /** Keeps what is on screen current, until the returned function is called. */
 export function startLiveUpdates(token: string): () => void {
-  const socket = openLiveSocket(token, { onMessage, onDropped: () => void probeServer() });
+  const alerts = startNoticeAlerts(token);
+  const socket = openLiveSocket(token, {
+    onMessage(message) {
+      if (message.type === 'notice.added' || message.type === 'ready') alerts.look();
+      onMessage(message);
+    },
+    onDropped: () => void probeServer(),
+  });
   // Catching up does not wait for the socket, which some networks block.
   const wake = (): void => {
     socket.reconnect();
@@ -50,5 +58,6 @@ export function startLiveUpdates(token: string): () => void {
     stopWatchingConnection();
     foreground.remove();
     socket.close();
+    alerts.stop();
   };
 }
