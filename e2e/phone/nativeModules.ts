@@ -130,3 +130,6 @@ jest.mock('expo-notifications', () => ({
     return { remove: () => notificationListeners.delete(listener) };
   },
 }));
+
+// The real module would replace `fetch` with its native one at each launch.
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn(async () => {}) }));
