@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { PROJECT_ROOT, QUIET_EXPO, runOrExit } from './lib/commands';
 
 const SOURCE_FOLDERS = ['app', 'core'];
-const NO_SOURCE = /^(node_modules|dist|ios|android|\..*|.*\.test\.tsx?)$/;
+const NO_SOURCE = /^(node_modules|dist|generated|ios|android|\..*|.*\.test\.tsx?)$/;
 const STAMP = join(PROJECT_ROOT, 'app/dist/.sources');
 
 function sourcesIn(folder: string): string[] {

@@ -21,12 +21,8 @@
       #root {
         display: flex;
       }
-      .selection-fill {
-        position: absolute;
-        inset: 0;
-      }
       @media (prefers-reduced-motion: no-preference) {
-        .selection-fill {
+        .selection-grow {
           animation: selection-grow 140ms ease-out;
         }
       }

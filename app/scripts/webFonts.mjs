@@ -22,7 +22,8 @@ const FONTS = {
 
 /** Cuts the fonts down to what the app draws, since a browser has to download them. Resolves with their folder. */
 export async function cutWebFonts() {
-  const folder = join(APP_FOLDER, '.expo', 'fonts');
+  // Not under .expo: the path becomes part of the address, and the server serves no hidden folders.
+  const folder = join(APP_FOLDER, 'generated');
   await mkdir(folder, { recursive: true });
   for (const [font, codePoints] of Object.entries(FONTS)) {
     const cut = await subsetFont(await readFile(require.resolve(font)), String.fromCodePoint(...codePoints));

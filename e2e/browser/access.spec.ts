@@ -76,6 +76,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
+test('the text and icon fonts load', async ({ page, ui, world }) => {
+  const { team, coach } = await world.team();
+  await enterTeam(ui, coach, team);
+  const statuses = () => page.evaluate(() => [...document.fonts].map((font) => font.status));
+  await expect.poll(statuses).toEqual(['loaded', 'loaded', 'loaded', 'loaded']);
+});
+
 test('in German at 320 wide nothing is clipped or untranslated, and markup in a name stays text', async ({
   page,
   ui,

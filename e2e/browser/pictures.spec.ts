@@ -33,7 +33,7 @@ test('a large logo is made small on the device, and shows in the team list', asy
   await ui.type('Team name', 'Lions');
   await ui.type('Sport', 'Football');
   await ui.tap('Create team');
-  await ui.see('No events yet');
+  await ui.see('No upcoming events');
   await ui.launch('/app/teams');
   await ui.see('Your teams');
   await expect.poll(() => shownSizes(page)).toContain('512x256');

@@ -46,7 +46,7 @@ export const scenarios = [
       await ui.type('Team name', ' Lions  U11 ');
       await ui.type('Sport', 'Football');
       await ui.tap('Create team');
-      await ui.see('No events yet');
+      await ui.see('No upcoming events');
       await ui.tap('Team');
       await ui.tap('Team settings');
       await ui.tap('Subscription');

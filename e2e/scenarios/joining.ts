@@ -56,7 +56,7 @@ export const scenarios = [
       await ui.seeInOrder(['Birthday of child 2', 'From 16, players join with their own account']);
       await ui.pick('Birthday of child 2', world.day(-3700));
       await ui.tap('Join team');
-      await ui.see('No events yet');
+      await ui.see('No upcoming events');
       assert.deepEqual(
         (await squadOf(coach, team)).map(({ name }) => name),
         ['Carla Coach', 'Kim', 'Lou', 'Paul Player'],
@@ -83,7 +83,7 @@ export const scenarios = [
       await enterCode(ui, (await world.person('Frank Father', 'parent')).email);
       await ui.see('You join as a parent of Kim');
       await ui.tap('Join team');
-      await ui.see('No events yet');
+      await ui.see('No upcoming events');
       const [, kim, ...others] = await squadOf(coach, team);
       assert.deepEqual(
         [kim.guardians.map(({ name }) => name).sort(), others],
@@ -106,7 +106,7 @@ export const scenarios = [
     await enterCode(ui, paul.email);
     await ui.see('You join as Paul');
     await ui.tap('Join team');
-    await ui.see('No events yet');
+    await ui.see('No upcoming events');
     assert.equal((await paul.call<Team>('GET', `/teams/${team.id}`)).selfMemberId, entry.id);
   }),
 
@@ -129,6 +129,6 @@ export const scenarios = [
     await ui.tap('Continue');
     await ui.see('You are already in this team');
     await ui.tap('Open team');
-    await ui.see('No events yet');
+    await ui.see('No upcoming events');
   }),
 ];

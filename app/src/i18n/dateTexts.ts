@@ -19,6 +19,10 @@ export interface DateTexts {
 const NEAR_DAYS = { [-1]: 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' } as const;
 const YEAR_OBVIOUS_DAYS = 180;
 
+export function needsYear(day: Day, today: Day): boolean {
+  return Math.abs(daysBetween(today, day)) > YEAR_OBVIOUS_DAYS;
+}
+
 function buildDateTexts(locale: string): DateTexts {
   // Each formatter is made on first use: making one is slow, above all on a phone.
   const formatter = (options: Intl.DateTimeFormatOptions): ((day: Day) => string) => {
@@ -35,7 +39,7 @@ function buildDateTexts(locale: string): DateTexts {
   const nearDay = (shown: Day, today: Day): string => {
     const distance = daysBetween(today, shown);
     if (distance === -1 || distance === 0 || distance === 1) return t(NEAR_DAYS[distance]);
-    return Math.abs(distance) > YEAR_OBVIOUS_DAYS ? dayWithYear(shown) : day(shown);
+    return needsYear(shown, today) ? dayWithYear(shown) : day(shown);
   };
 
   return {

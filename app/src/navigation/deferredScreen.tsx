@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
 import { NotLoaded } from '../components/kit/Loaded';
@@ -16,7 +17,7 @@ export function loadDeferredScreens(): void {
   );
 }
 
-/** A screen whose code loads after the first one. Unlike `React.lazy`, a failed load can be tried again. */
+/** A screen whose code loads after the first one. Another try reloads, since an upgrade may have replaced the file. */
 export function deferredScreen<Name extends keyof Screens>(name: Name): Screens[Name] {
   function DeferredScreen(props: object): ReactNode {
     const { screens, error } = useChunk();
@@ -25,7 +26,7 @@ export function deferredScreen<Name extends keyof Screens>(name: Name): Screens[
     if (Screen) return <Screen {...props} />;
     return (
       <Page title="" noRefresh>
-        <NotLoaded query={{ data: undefined, error, refetch: loadDeferredScreens }} />
+        <NotLoaded query={{ data: undefined, error, refetch: () => reloadAppAsync() }} />
       </Page>
     );
   }

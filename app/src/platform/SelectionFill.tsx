@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { Keyframe, ReduceMotion } from 'react-native-reanimated';
+import { RADIUS } from '../theme/metrics';
 import type { SelectionFillProps } from './types';
 
 const grow = new Keyframe({
@@ -11,7 +12,11 @@ const grow = new Keyframe({
   .reduceMotion(ReduceMotion.System);
 
 /** The colour behind a chosen answer. It is there in the first frame, and then grows to fill the button. */
-export function SelectionFill({ selected, color }: SelectionFillProps): ReactNode {
-  if (!selected) return null;
-  return <Animated.View entering={grow} style={[StyleSheet.absoluteFill, { backgroundColor: color }]} />;
+export function SelectionFill({ color, animated }: SelectionFillProps): ReactNode {
+  return (
+    <Animated.View
+      entering={animated ? grow : undefined}
+      style={[StyleSheet.absoluteFill, { backgroundColor: color, borderRadius: RADIUS.inset }]}
+    />
+  );
 }

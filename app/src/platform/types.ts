@@ -30,8 +30,8 @@ export interface DateControlProps {
 }
 
 export interface SelectionFillProps {
-  selected: boolean;
   color: string;
+  animated: boolean;
 }
 
 /** Where a tapped notice leads. */

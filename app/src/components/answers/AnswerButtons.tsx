@@ -1,5 +1,5 @@
 import { ANSWER_STATUSES, type AnswerStatus } from '@attendance/core/rules';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { SelectionFill } from '../../platform/SelectionFill';
@@ -63,6 +63,9 @@ const AnswerButton = memo(function AnswerButton(props: AnswerButtonProps): React
   const styles = useStyles();
   const palette = usePalette();
   const filled = look === 'filled';
+  // An answer that was there when the row appeared does not animate.
+  const [wasEmpty, setWasEmpty] = useState(!filled);
+  if (!filled && !wasEmpty) setWasEmpty(true);
   const label = t(`answers.group.${status}`);
   const { fill, ink } = palette[status];
   return (
@@ -79,7 +82,7 @@ const AnswerButton = memo(function AnswerButton(props: AnswerButtonProps): React
         look === 'automatic' && styles.automatic,
       ]}
     >
-      <SelectionFill selected={filled} color={fill} />
+      {filled && <SelectionFill color={fill} animated={wasEmpty} />}
       <Glyph
         name={look === 'automatic' ? ABSENCE_ICON : GROUP_ICONS[status]}
         size={compact ? 18 : 22}

@@ -56,9 +56,9 @@ export const NextEventCard = memo(function NextEventCard({ event: stored }: { ev
 const RowHead = memo(function RowHead({ event }: { event: TeamEvent }): ReactNode {
   const styles = useStyles();
   const dates = useDateTexts();
-  const { firstDay, days, times, fixture, name } = useEventTexts(event);
+  const { firstDay, oneDay, year, days, times, fixture, name } = useEventTexts(event);
   const ink = event.type === 'training' ? 'text' : 'accent';
-  const when = days === dates.day(firstDay) ? times : days;
+  const when = oneDay ? [year, times] : [days];
   return (
     <Tappable
       aria-label={[name, times, fixture].filter(Boolean).join(', ')}
@@ -82,7 +82,7 @@ const RowHead = memo(function RowHead({ event }: { event: TeamEvent }): ReactNod
         </Words>
         {fixture !== '' && <Words look="caption">{fixture}</Words>}
         <Words look="caption" ink="muted" numberOfLines={2}>
-          {[when, event.place].filter(Boolean).join(' · ')}
+          {[...when, event.place].filter(Boolean).join(' · ')}
         </Words>
       </Column>
     </Tappable>
