@@ -8,6 +8,8 @@ interface Question {
   title: string;
   /** A sentence, or anything larger, such as a preview. */
   body?: ReactNode;
+  /** For the button that backs out, where "Cancel" could be misread. */
+  backLabel?: string;
 }
 
 type Option<V> = { value: V } & Pick<ActionButtonProps, 'label' | 'kind' | 'icon'>;
@@ -16,6 +18,7 @@ type Option<V> = { value: V } & Pick<ActionButtonProps, 'label' | 'kind' | 'icon
 export function askToChoose<V>({
   title,
   body,
+  backLabel,
   options,
 }: Question & { options: Option<V>[] }): Promise<V | null> {
   return new Promise((resolve) => {
@@ -33,7 +36,7 @@ export function askToChoose<V>({
             }}
           />
         ))}
-        <ActionButton kind="grey" label={t('common.cancel')} onPress={close} />
+        <ActionButton kind="grey" label={backLabel ?? t('common.cancel')} onPress={close} />
       </>
     );
     openSheet(title, render, () => resolve(chosen));
