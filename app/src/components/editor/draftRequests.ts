@@ -85,7 +85,7 @@ function checkEvent(draft: EventDraft, context: EditorContext): Checked<EventInp
   });
 }
 
-export function seriesDeadlineHours(draft: EventDraft, context: EditorContext): number | null {
+function seriesDeadlineHours(draft: EventDraft, context: EditorContext): number | null {
   const typed = draft.deadlineHours.trim();
   const hours = {
     teamDefault: context.team.defaultDeadlineHours,

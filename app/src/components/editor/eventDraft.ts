@@ -22,6 +22,8 @@ export interface EventDraft {
   type: EventType;
   title: string;
   place: string;
+  /** Where the team trains, which a new event starts with. */
+  trainingPlace: string;
   opponent: string;
   homeAway: TeamEvent['homeAway'];
   startDay: Day;
@@ -78,6 +80,7 @@ export function draftOf(event: DraftSource, { timeZone, defaultDeadlineHours }: 
     type: event.type,
     title: event.title,
     place: event.place,
+    trainingPlace: '',
     opponent: event.opponent ?? '',
     homeAway: event.homeAway,
     ...start,
@@ -102,7 +105,7 @@ export function newDraft(team: EditorTeam, upcoming: TeamEvent[], now: number): 
   const length = usual ? toMillis(usual.endsAt) - toMillis(usual.startsAt) : USUAL_LENGTH_MS;
   const day = shiftDay(dayIn(now + defaultDeadlineHours * HOUR_MS, timeZone), 1);
   const startsAt = instantAt(day, time, timeZone);
-  return draftOf(
+  const draft = draftOf(
     {
       type: 'training',
       title: t('schedule.types.training'),
@@ -116,6 +119,7 @@ export function newDraft(team: EditorTeam, upcoming: TeamEvent[], now: number): 
     },
     team,
   );
+  return { ...draft, trainingPlace: draft.place };
 }
 
 /** The changes that go with a new start: end, meeting time and deadline move along. */
@@ -132,12 +136,13 @@ export function withStart(draft: EventDraft, start: Partial<PointFields<'start'>
 
 export const canRepeat = (type: EventType): boolean => type === 'training' || type === 'other';
 
-/** A title that only names the type follows it. */
+/** A title that only names the type follows it, and the training's place is not taken for a match's. */
 export function withType(draft: EventDraft, type: EventType): Partial<EventDraft> {
   const plain = draft.title.trim() === '' || draft.title === t(`schedule.types.${draft.type}`);
   return {
     type,
     title: plain ? t(`schedule.types.${type}`) : draft.title,
+    place: draft.place === draft.trainingPlace && type !== 'training' ? '' : draft.place,
     repeats: draft.repeats && canRepeat(type),
   };
 }

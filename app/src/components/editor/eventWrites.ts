@@ -34,7 +34,11 @@ function askForScope(
     label: t('editor.following'),
     kind: danger ? 'dangerOutline' : 'outline',
   } as const;
-  return askToChoose<EventScope>({ ...question, options: inSeries ? [alone, following] : [alone] });
+  return askToChoose<EventScope>({
+    ...question,
+    backLabel: t('editor.goBack'),
+    options: inSeries ? [alone, following] : [alone],
+  });
 }
 
 /** An event at short notice loses its deadline, or nobody could answer it. */

@@ -14,8 +14,8 @@ import { Tappable } from '../kit/Tappable';
 import { Words } from '../kit/Words';
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-start', rowGap: 8 },
-  cell: { width: '20%', alignItems: 'center', gap: 2 },
+  grid: { alignItems: 'flex-start' },
+  cell: { width: '20%', alignItems: 'center', gap: 2, paddingVertical: 4 },
   circle: {
     width: 40,
     height: 40,
@@ -52,7 +52,7 @@ export function RecentEvents({ events }: { events: Stats['recent'][number]['even
                 <Glyph name={present ? 'check-bold' : 'close-thick'} color={palette.onFill} />
               </View>
               <Words look="caption" ink="muted" centered>
-                {`${Number(day.slice(8))} ${dates.month(day)}`}
+                {t('stats.shortDay', { day: Number(day.slice(8)), month: dates.month(day) })}
               </Words>
             </Tappable>
           );

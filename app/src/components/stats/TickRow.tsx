@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import type { Participant } from '../eventPages/people';
@@ -10,12 +11,14 @@ import { Tappable } from '../kit/Tappable';
 
 const useStyles = themedStyles((palette) => ({
   row: {
-    padding: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
+  ring: { padding: 2, borderRadius: RADIUS.round, backgroundColor: palette.card },
   present: { borderColor: palette.accent.ink, backgroundColor: palette.accent.wash },
 }));
 
@@ -38,7 +41,11 @@ export function TickRow({ person, present, onChange }: TickRowProps): ReactNode 
       style={[styles.row, present && styles.present]}
     >
       <ListRow
-        leading={<Avatar name={person.name} url={person.photoUrl} />}
+        leading={
+          <View style={styles.ring}>
+            <Avatar name={person.name} url={person.photoUrl} size={36} />
+          </View>
+        }
         title={person.name}
         subline={person.isCoach ? `${t('common.coach')} · ${answer}` : answer}
         trailing={<TickBox ticked={present} />}

@@ -22,7 +22,7 @@ import { TickRow } from './TickRow';
 
 type Ticks = Record<string, boolean>;
 
-const styles = StyleSheet.create({ counter: { flexGrow: 1, alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ counter: { alignItems: 'flex-end' } });
 
 export function TickingPage({ event, people, part: { entries } }: EventPartData<Attendance>): ReactNode {
   const { t } = useTranslation();
@@ -61,12 +61,10 @@ export function TickingPage({ event, people, part: { entries } }: EventPartData<
         data: listed,
         ListHeaderComponent: (
           <Column>
-            <EventCaption event={event} />
-            {event.cancelled && <Callout tone="unsure" text={t('attendance.cancelled')} />}
-            {entries.length === 0 && <Callout text={t('attendance.fromAnswers')} />}
-            <Row wrap>
-              <Chip icon="check-all" label={t('attendance.all')} onPress={() => tick(listed, true)} />
-              <Chip icon="close" label={t('attendance.none')} onPress={() => tick(listed, false)} />
+            <Row>
+              <Column grow>
+                <EventCaption event={event} />
+              </Column>
               <Column accessible gap={0} style={styles.counter}>
                 <Words look="title" ink="accent">
                   {`${players.filter((person) => isPresent(person, taps)).length}/${players.length}`}
@@ -75,6 +73,12 @@ export function TickingPage({ event, people, part: { entries } }: EventPartData<
                   {t('attendance.playersPresent')}
                 </Words>
               </Column>
+            </Row>
+            {event.cancelled && <Callout tone="unsure" text={t('attendance.cancelled')} />}
+            {entries.length === 0 && <Callout text={t('attendance.fromAnswers')} />}
+            <Row wrap>
+              <Chip icon="check-all" label={t('attendance.all')} onPress={() => tick(listed, true)} />
+              <Chip icon="close" label={t('attendance.none')} onPress={() => tick(listed, false)} />
             </Row>
           </Column>
         ),

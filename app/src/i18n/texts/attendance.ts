@@ -14,7 +14,7 @@ export const attendance = bothLanguages(
   },
   {
     title: 'Anwesenheit',
-    playersPresent: 'vom Kader da',
+    playersPresent: 'anwesend',
     all: 'Alle',
     none: 'Niemand',
     fromAnswers: 'Wer zugesagt hat, ist abgehakt. Korrigiere die Liste und speichere sie.',

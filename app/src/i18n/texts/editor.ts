@@ -46,6 +46,7 @@ export const editor = bothLanguages(
     saved: 'Changes saved.',
     this: 'Only this event',
     following: 'This and following',
+    goBack: 'Go back',
     changeTitle: 'Change which events?',
     changeText: 'This event is part of a weekly series. All answers are kept.',
     newDayText:
@@ -127,6 +128,7 @@ export const editor = bothLanguages(
     saved: 'Änderungen gespeichert.',
     this: 'Nur diesen Termin',
     following: 'Diesen und folgende',
+    goBack: 'Zurück',
     changeTitle: 'Welche Termine ändern?',
     changeText: 'Dieser Termin gehört zu einer Serie. Alle Antworten bleiben erhalten.',
     newDayText:

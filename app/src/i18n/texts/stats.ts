@@ -3,6 +3,7 @@ import { bothLanguages } from '../bothLanguages';
 export const stats = bothLanguages(
   {
     percent: '{{percent}}%',
+    shortDay: '{{day}} {{month}}',
     season: 'Season',
     teamRate: 'Team rate',
     tickedEvents: 'Events ticked',
@@ -22,6 +23,7 @@ export const stats = bothLanguages(
   },
   {
     percent: '{{percent}} %',
+    shortDay: '{{day}}. {{month}}',
     season: 'Saison',
     teamRate: 'Teamquote',
     tickedEvents: 'Erfasste Termine',
