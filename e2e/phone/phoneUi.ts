@@ -78,7 +78,7 @@ export const phoneUi: Ui = {
     if (require('react-native').Platform.OS === 'android') {
       const [picker] = require('@react-native-community/datetimepicker').DateTimePickerAndroid.open.mock
         .lastCall;
-      return picker.onValueChange({}, picked);
+      return step(() => void testing().act(() => picker.onValueChange({}, picked)));
     }
     await step(() =>
       testing().fireEvent(testing().screen.getByTestId('date-wheel'), 'valueChange', {}, picked),
