@@ -33,7 +33,7 @@ function camelName({ name }: pg.FieldDef): string {
   return camel;
 }
 
-/** Rows come back with camelCase keys, and with days and instants as strings. */
+/** Rows come back with camelCase keys. */
 export async function runStatement<R>(
   target: Queryable,
   text: string,
@@ -44,10 +44,7 @@ export async function runStatement<R>(
   const keys = result.fields.map(camelName);
   const rows = result.rows.map((cells) => {
     const row: Record<string, unknown> = {};
-    keys.forEach((key, index) => {
-      const cell: unknown = cells[index];
-      row[key] = cell instanceof Date ? cell.toISOString() : cell;
-    });
+    keys.forEach((key, index) => (row[key] = cells[index]));
     return row as R;
   });
   return { rows, rowCount: result.rowCount ?? 0 };

@@ -30,6 +30,15 @@ test.each([
   expect(await noticesOf(coach)).toEqual([]);
 });
 
+test.each(['1900-01-01T00:00:00.000Z', '2027-10-31T00:30:00.250Z', '2199-12-31T23:59:59.999Z'])(
+  'the instant %s reads back as written',
+  async (instant) => {
+    expect(
+      (await server.context.engine.pool.query('select $1::timestamptz as read', [instant])).rows,
+    ).toEqual([{ read: instant }]);
+  },
+);
+
 test.runIf(onPostgresServer)('instances that start together migrate once', async () => {
   const databaseUrl = await createDatabase(process.env.TEST_DATABASE_URL, 'attendance_test_migration');
   const engines = await Promise.all(

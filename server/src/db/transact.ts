@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import type { PoolClient } from 'pg';
 import type { ServerContext } from '../context';
 import { Announcer, LIVE_CHANNEL } from '../live/announcer';
@@ -31,7 +32,15 @@ async function together<A, B>(first: Promise<A>, second: Promise<B>): Promise<B>
   return second;
 }
 
+/** Statements that are started before the next wait go out in one write. The embedded database has no socket. */
+function batchWrites({ connection: { stream } }: PoolClient): void {
+  if (!(stream instanceof Socket)) return;
+  stream.cork();
+  queueMicrotask(() => stream.uncork());
+}
+
 async function commit(client: PoolClient, payloads: string[]): Promise<void> {
+  batchWrites(client);
   const notified = payloads.length > 0 ? runStatement(client, NOTIFY, [payloads]) : Promise.resolve(null);
   const { command } = await together(notified, client.query('commit'));
   if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
@@ -45,6 +54,7 @@ export async function transact<T>(context: ServerContext, work: (write: Write) =
   const push = new NoticeListPush(base, context.mail !== null);
   let broken = false;
   try {
+    batchWrites(client);
     const result = await together(
       client.query('begin isolation level read committed'),
       work({ ...base, push }),

@@ -1,4 +1,10 @@
-import { idField, instantField, type List, type TeamEvent } from '@attendance/core/contract';
+import {
+  type eventListQuery,
+  idField,
+  instantField,
+  type List,
+  type TeamEvent,
+} from '@attendance/core/contract';
 import {
   type AnswerCounts,
   DAY_MS,
@@ -103,39 +109,33 @@ function toCounts({
   return counts;
 }
 
-async function withOwnAnswers({ db, standing }: TeamAccess, rows: ListedRow[]): Promise<TeamEvent[]> {
+export async function withOwnAnswers({ db, standing }: TeamAccess, rows: ListedRow[]): Promise<TeamEvent[]> {
   const answers = await selectOwnAnswers(db, {
     eventIds: rows.map((row) => row.id),
     memberIds: ownMemberIds(standing),
   });
-  return rows.map((row) =>
-    toEvent(
-      row,
-      toCounts(row),
-      answersByName(
-        answers.filter(({ eventId }) => eventId === row.id),
-        standing,
-      ),
-    ),
-  );
+  return rows.map((row) => {
+    const own = answers.filter(({ eventId }) => eventId === row.id);
+    return toEvent(row, toCounts(row), answersByName(own, standing));
+  });
 }
 
 const cursorKey = z.tuple([instantField, idField]);
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
-export async function listEvents(
-  access: TeamAccess,
-  { from, before, limit, cursor }: { from?: Instant; before?: Instant; limit: number; cursor?: string },
-): Promise<List<TeamEvent>> {
-  const { db, now, team } = access;
+/** The same for every member, so it can be read before it is known who asks. */
+export async function loadEventPage(
+  db: Db,
+  { teamId, now }: ListArguments,
+  { from, before, limit, cursor }: z.output<typeof eventListQuery>,
+): Promise<List<ListedRow>> {
   const edge = before ?? from ?? now;
   // No event is longer than this, which lets the index skip the team's history.
   const firstStart = before ?? toInstant(toMillis(edge) - LIMITS.eventDays * DAY_MS);
   const [startsAt, id] = readCursor(cursorKey, cursor) ?? [firstStart, LOWEST_ID];
   const select = before ? selectPast : selectUpcoming;
-  const rows = await select(db, { teamId: team.id, now, edge, startsAt, id, limit: limit + 1 });
-  const page = pageOf(rows, limit, (row) => [row.startsAt, row.id]);
-  return { ...page, items: await withOwnAnswers(access, page.items) };
+  const rows = await select(db, { teamId, now, edge, startsAt, id, limit: limit + 1 });
+  return pageOf(rows, limit, (row) => [row.startsAt, row.id]);
 }
 
 export async function listSeriesEvents(access: TeamAccess, seriesId: string): Promise<TeamEvent[]> {

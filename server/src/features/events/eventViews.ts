@@ -2,6 +2,7 @@ import type { Answer, EventDetail, TeamEvent } from '@attendance/core/contract';
 import { type AnswerCounts, countAnswers, type TeamStanding } from '@attendance/core/rules';
 import { sql } from 'kysely';
 import type { TeamAccess } from '../../access/teamAccess';
+import type { Db } from '../../db/db';
 import { prepared } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import { found } from '../../http/refusal';
@@ -9,6 +10,11 @@ import { type AnswerRow, answerRows, counts, toAnswer } from '../answers/answerV
 import { byName } from '../members/byName';
 
 export type EventRow = Row<'events'> & { cars: TeamEvent['cars'] | null };
+
+interface StoredDetail {
+  event: EventRow & { openDuties: EventDetail['openDuties'] | null };
+  rows: AnswerRow[];
+}
 
 export const carsColumn = sql<EventRow['cars']>`(
   select json_agg(json_build_object(
@@ -61,15 +67,24 @@ const selectEvent = prepared<{ eventId: string }>()((db, argument) =>
 );
 
 const selectAnswers = prepared<{ eventId: string }>()((db, argument) =>
-  answerRows(db).where('events.id', '=', argument('eventId')),
+  answerRows(db)
+    .where('events.id', '=', argument('eventId'))
+    .where(sql<boolean>`(members.active or answers.event_id is not null)`),
 );
 
-export async function viewEvent({ db, now, standing }: TeamAccess, eventId: string): Promise<EventDetail> {
-  const [[row], rows] = await Promise.all([selectEvent(db, { eventId }), selectAnswers(db, { eventId })]);
-  const event = found(row);
+export async function loadEventDetail(db: Db, eventId: string): Promise<StoredDetail> {
+  const [[event], rows] = await Promise.all([selectEvent(db, { eventId }), selectAnswers(db, { eventId })]);
+  return { event: found(event), rows };
+}
+
+export function toEventDetail({ now, standing }: TeamAccess, { event, rows }: StoredDetail): EventDetail {
   const answers = answersByName(
-    rows.filter((answer) => counts(answer, event, now)),
+    rows.filter((row) => counts(row, event, now)),
     standing,
   );
   return { ...toEvent(event, countAnswers(answers), answers), openDuties: event.openDuties ?? [] };
+}
+
+export async function viewEvent(access: TeamAccess, eventId: string): Promise<EventDetail> {
+  return toEventDetail(access, await loadEventDetail(access.db, eventId));
 }

@@ -13,9 +13,9 @@ import { coachesOnly, readTeam, type WriteRules, writeTeam } from '../../access/
 import { type Feature, idParams, noContent } from '../../http/api';
 import { deleteEvent, editEvent } from './changeEvents';
 import { createEvent, createSeries } from './createEvents';
-import { listEvents } from './eventLists';
+import { loadEventPage, withOwnAnswers } from './eventLists';
 import type { StoredEvent } from './eventStore';
-import { viewEvent } from './eventViews';
+import { loadEventDetail, toEventDetail } from './eventViews';
 import { findEvent } from './findEvent';
 
 function storedEvent(id: string): WriteRules<StoredEvent> {
@@ -33,8 +33,13 @@ export const eventRoutes: Feature = (api, context) => {
         response: { 200: listOf(eventShape) },
       },
     },
-    async ({ caller, params, query }) =>
-      listEvents(await readTeam(context, caller, ['teams', params.id]), query),
+    async ({ caller, params, query }) => {
+      const [access, page] = await Promise.all([
+        readTeam(context, caller, ['teams', params.id]),
+        loadEventPage(context.db, { teamId: params.id, now: context.clock.now() }, query),
+      ]);
+      return { ...page, items: await withOwnAnswers(access, page.items) };
+    },
   );
 
   api.post(
@@ -78,8 +83,13 @@ export const eventRoutes: Feature = (api, context) => {
         response: { 200: eventDetailShape },
       },
     },
-    async ({ caller, params }) =>
-      viewEvent(await readTeam(context, caller, ['events', params.id]), params.id),
+    async ({ caller, params: { id } }) => {
+      const [access, detail] = await Promise.all([
+        readTeam(context, caller, ['events', id]),
+        loadEventDetail(context.db, id),
+      ]);
+      return toEventDetail(access, detail);
+    },
   );
 
   api.patch(
