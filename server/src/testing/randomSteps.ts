@@ -46,7 +46,8 @@ const anyDay = ({ pick, firstDay }: Play): string => addDays(firstDay, pick([...
 
 /** Mostly at or around a midnight, where mistakes hide. */
 const anyStart = (play: Play): number =>
-  midnight(anyDay(play), play.model.timeZone) + play.pick([-90, -60, -1, 0, 1, 30, 600, 1020, 1380]) * MINUTE;
+  midnight(anyDay(play), play.model.timeZone) +
+  play.pick([-90, -60, -1, 0, 0, 0, 1, 30, 1020, 1380]) * MINUTE;
 
 const anyLength = ({ pick }: Play): number => pick([1, 60, 61, 90, 1440, 3000]);
 
@@ -146,10 +147,11 @@ export const STEPS: Record<string, Step> = {
     weight: 3,
     when: hasRoom,
     run(play) {
-      const start = anyStart(play);
+      const length = anyLength(play) * MINUTE;
+      const start = anyStart(play) - play.pick([0, length]);
       const times = {
         startsAt: iso(start),
-        endsAt: iso(start + anyLength(play) * MINUTE),
+        endsAt: iso(start + length),
         deadlineAt: play.pick([null, undefined]),
       };
       return changeSchedule(
