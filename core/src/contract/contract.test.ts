@@ -23,6 +23,8 @@ test.each([
   ['a blank note', noteField, ' \n', null],
   ['a time', timeField, ' 9:30', '09:30'],
   ['an instant with an offset', instantField, '2027-05-11T17:00+02:00', '2027-05-11T15:00:00.000Z'],
+  ['an instant from Python', instantField, '2027-05-11 17:00:00+0200', '2027-05-11T15:00:00.000Z'],
+  ['an instant from PostgreSQL', instantField, '2027-05-11 11:00:00-04', '2027-05-11T15:00:00.000Z'],
   ['weekdays', weekdaysField, [4, 2, 4], [2, 4]],
   ['a pasted code', contract.verifyInput.shape.code, ' １23-456\n', '123456'],
 ])('%s is read as it was meant', (_name, field, typed, value) => {

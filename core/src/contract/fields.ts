@@ -83,6 +83,12 @@ export const instantField = z
   .string()
   .trim()
   .min(1, fatal('required'))
+  // A space for the T, and an offset without its colon, as Python and PostgreSQL print them.
+  .overwrite((text) =>
+    text
+      .replace(' ', 'T')
+      .replace(/(T.*[+-]\d\d)(\d\d)?$/, (_, head, minutes = '00') => `${head}:${minutes}`),
+  )
   .refine((text) => isoInstant.safeParse(text).success, fatal('bad_instant'))
   .refine(inYearRange, fatal('year_out_of_range'))
   .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : toInstant(text)))

@@ -121,7 +121,6 @@ export function refuseIfLapsed(team: Row<'teams'>, now: Instant): void {
 }
 
 export const coachesOnly = ({ standing }: TeamAccess): boolean => standing.isCoach;
-export const anyMember = (): boolean => true;
 
 export interface WriteRules<Subject> {
   target: TeamTarget;

@@ -13,7 +13,7 @@ import { loadTeamUsers } from '../../access/teamUsers';
 import type { Db } from '../../db/db';
 import { prepared } from '../../db/prepared';
 import type { Instant, Row } from '../../db/tables';
-import { found, Refusal } from '../../http/refusal';
+import { Refusal } from '../../http/refusal';
 import { notifyFamilies } from '../notices/notifyFamilies';
 import { type AnswerRow, answerRows, toAnswer } from './answerViews';
 import { carRoleColumn, releaseCarPlaces } from './carPlaces';
@@ -128,14 +128,4 @@ export async function writeAnswer(
   if (opId !== undefined)
     await upsertAnswer(db, { ...pair, opIds: [...pair.opIds, opId].slice(-MOST_OP_IDS) });
   return toAnswer(pair, standing);
-}
-
-/** For a write that answers on the side, such as offering a car. */
-export async function answerFor(
-  write: TeamWrite,
-  eventId: string,
-  memberId: string,
-  request: AnswerRequest,
-): Promise<Answer> {
-  return writeAnswer(write, found(await loadPair(write.db, eventId, memberId)), request);
 }
