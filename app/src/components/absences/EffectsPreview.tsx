@@ -21,7 +21,7 @@ const LOOKS: Record<AbsenceEffect, { icon: GlyphName; ink: Tone }> = {
 };
 
 /** The seats and cars that would be given up. */
-export function CarWarnings({ effects, timeZone }: { effects: Effect[]; timeZone: string }): ReactNode {
+function CarWarnings({ effects, timeZone }: { effects: Effect[]; timeZone: string }): ReactNode {
   const { t } = useTranslation();
   const dates = useDateTexts();
   return effects.map(

@@ -20,7 +20,7 @@ const useStyles = themedStyles((palette) => ({
   bar: { height: 14, borderRadius: RADIUS.inset, backgroundColor: palette.hairline },
 }));
 
-export function LoadingPanels(): ReactNode {
+function LoadingPanels(): ReactNode {
   const { t } = useTranslation();
   const { bar } = useStyles();
   return (

@@ -26,7 +26,7 @@ function Side({ name, logoUrl }: { name: string; logoUrl?: string | null }): Rea
   return (
     <Column grow gap={4} style={eventStyles.side}>
       <Avatar name={name} url={logoUrl} size={44} />
-      <Words look="tag" centered numberOfLines={2}>
+      <Words look="tag" centered>
         {name}
       </Words>
     </Column>
