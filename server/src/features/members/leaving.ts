@@ -5,7 +5,7 @@ import { releaseCarPlaces } from '../answers/carPlaces';
 
 /**
  * Runs a change to the roster that may cost someone their access, and returns those it did. Their sockets
- * stop hearing of the team, and their personal invites die.
+ * stop hearing of the team, and their personal invites and notices of it go.
  */
 export async function withAccessLoss(
   { db, team, live }: TeamWrite,
@@ -20,6 +20,7 @@ export async function withAccessLoss(
     .where('teamId', '=', team.id)
     .where(isAnyOf('issuedBy', lost))
     .execute();
+  await db.deleteFrom('notices').where('teamId', '=', team.id).where(isAnyOf('userId', lost)).execute();
   live.access('lost', team.id, lost);
   live.changed('team.changed', team.id);
   return lost;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lapse, makeUser, noticesOf, withFamily, withTestServer } from '../../testing';
+import { answer, lapse, makeUser, noticesOf, withFamily, withTestServer } from '../../testing';
 
 const server = withTestServer();
 const f = withFamily(server);
@@ -40,10 +40,13 @@ test('the last coach can neither leave nor be demoted, and a coach needs an acco
 });
 
 test("a parent's access ends with their last child, or with their last link", async () => {
+  for (const status of ['in', 'out']) await answer(f.coach, f.match, f.lea, status);
   await f.mother.delete(`/members/${f.kim}`);
   expect(await hasAccess(f.mother)).toBe(true);
+  expect(await noticesOf(f.mother)).toHaveLength(1);
   await f.coach.delete(`/members/${f.lea}/guardians/${f.mother.userId}`);
   expect(await hasAccess(f.mother)).toBe(false);
+  expect(await noticesOf(f.mother)).toEqual([]);
   expect((await f.coach.get(rosterPath())).items[1]).toMatchObject({ id: f.lea, guardians: [] });
 });
 
