@@ -15,3 +15,10 @@ export function showToast(toast: Toast): void {
 export function hideToast(): void {
   useToasts.setState({ toast: null });
 }
+
+/** Acts on the latest toast, because the one on screen can be a frame behind and would undo the wrong tap. */
+export function takeToastAction(label: string): void {
+  const action = useToasts.getState().toast?.actions?.find((candidate) => candidate.label === label);
+  hideToast();
+  action?.onPress();
+}

@@ -54,5 +54,3 @@ export async function startServerProcess(...parameters: Parameters<typeof spawnS
     });
   return { ...server, url, printedCode };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -2,7 +2,7 @@ import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, useToasts } from '../../stores/toasts';
+import { hideToast, takeToastAction, useToasts } from '../../stores/toasts';
 import { BAND_HEIGHT, COLUMN_WIDTH, RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { GlyphButton } from '../kit/GlyphButton';
@@ -53,15 +53,8 @@ export function ToastBar(): ReactNode {
               {toast.text}
             </Words>
             <Row gap={0}>
-              {toast.actions?.map(({ label, onPress }) => (
-                <Tappable
-                  key={label}
-                  style={styles.action}
-                  onPress={() => {
-                    hideToast();
-                    onPress();
-                  }}
-                >
+              {toast.actions?.map(({ label }) => (
+                <Tappable key={label} style={styles.action} onPress={() => takeToastAction(label)}>
                   <Words look="label" ink="onFill" style={styles.actionText}>
                     {label}
                   </Words>
