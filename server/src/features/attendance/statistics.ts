@@ -25,6 +25,8 @@ export async function loadStats({ db, team, standing }: TeamAccess, season: Seas
     .select(['events.id as eventId', 'title', 'startsAt'])
     .orderBy('startsAt', 'desc')
     .orderBy('events.id');
+  // A set that is read once, where a join would look the member up for every tick.
+  const isPlayer = sql`member_id in (select id from members where team_id = ${team.id} and role = 'player')`;
   const ownIds = ownMemberIds(standing);
 
   const [members, memberTallies, events, ownTicks] = await Promise.all([
@@ -44,10 +46,9 @@ export async function loadStats({ db, team, standing }: TeamAccess, season: Seas
       .groupBy('memberId')
       .execute(),
     latestFirst
-      .innerJoin('members', 'members.id', 'attendance.memberId')
       .select([
-        sql<number>`(count(*) filter (where role = 'player' and present))::int`.as('present'),
-        sql<number>`(count(*) filter (where role = 'player'))::int`.as('ticked'),
+        sql<number>`(count(*) filter (where ${isPlayer} and present))::int`.as('present'),
+        sql<number>`(count(*) filter (where ${isPlayer}))::int`.as('ticked'),
       ])
       .groupBy('events.id')
       .execute(),
