@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const QR_DECODER = require.resolve('./src/platform/qrDecoder.web.ts');
 // Set by scripts/buildWeb.mjs.
-const { WEB_FONTS } = process.env;
+const WEB_FONTS = process.env.WEB_FONTS;
 
 function replacement(name) {
   if (name === 'barcode-detector') return QR_DECODER;

@@ -164,7 +164,6 @@ export const scenarios = [
       await ui.tap('Lou');
       await ui.tap('Save');
       await ui.see('Absence saved');
-      await ui.tap('Dismiss');
       await switchUser(ui, coach, team);
       await ui.tap('Absences');
       await ui.seeInOrder(['Away today  1', 'Lou', 'Illness, today']);
@@ -181,6 +180,8 @@ export const scenarios = [
       await other.coach.call('POST', `/teams/${other.team.id}/subscription/lapse`);
       await enterTeam(ui, mother, team);
       await ui.tap('Add absence');
+      await ui.seeControl('Kim (Lions)', { checked: false });
+      await ui.tap('Kim (Lions)');
       await ui.tap('Lou (Tigers)');
       await ui.tap('Save');
       await ui.see('Saved for Kim. Not saved for Lou: This team is read-only');

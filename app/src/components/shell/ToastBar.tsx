@@ -10,7 +10,8 @@ import { Row } from '../kit/Layout';
 import { Tappable } from '../kit/Tappable';
 import { Words } from '../kit/Words';
 
-const SHOWN_MS = 6000;
+// A toast covers controls, so one that only confirms goes sooner.
+const SHOWN_MS = { confirmation: 3000, other: 6000 };
 
 const useStyles = themedStyles((palette) => ({
   lane: { position: 'absolute', left: 8, right: 8, alignItems: 'center', pointerEvents: 'box-none' },
@@ -40,7 +41,10 @@ export function ToastBar(): ReactNode {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(hideToast, SHOWN_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.actions || toast.failed ? SHOWN_MS.other : SHOWN_MS.confirmation,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

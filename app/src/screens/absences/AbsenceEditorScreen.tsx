@@ -51,8 +51,9 @@ function AbsenceForm({ people, editing }: AbsenceFormProps): ReactNode {
   const today = useToday(team.timeZone);
   const ended = useRef(false);
   const absence = editing?.absence ?? null;
-  const mineHere = people.filter((person) => person.member.mine && person.team.id === team.id);
-  const preset = editing ? [editing.person] : mineHere.length === 1 ? mineHere : [];
+  // With several people nobody is preselected, so nobody is marked away by oversight.
+  const mine = people.filter((person) => person.member.mine);
+  const preset = editing ? [editing.person] : mine.length === 1 ? mine : [];
   const among = (ids: string[]): TeamPerson[] => people.filter(({ member }) => ids.includes(member.id));
 
   const form: CheckedForm<AbsenceValues> = useCheckedForm({
