@@ -5,6 +5,7 @@ import { inTurn } from './inTurn';
 import {
   nextToSend,
   type Pair,
+  type Queue,
   type QueuedAnswer,
   type Tap,
   withNextSent,
@@ -14,7 +15,6 @@ import {
   withTap,
 } from './queuedAnswers';
 
-type Queue = readonly QueuedAnswer[];
 type Change = (queue: Queue) => Queue;
 
 export interface QueueParts {

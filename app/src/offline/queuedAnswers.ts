@@ -24,7 +24,7 @@ export type QueuedAnswer = Tap & ({ state: 'waiting' | 'sent' } | { state: 'refu
 
 export type RefusedAnswer = Extract<QueuedAnswer, { state: 'refused' }>;
 
-type Queue = readonly QueuedAnswer[];
+export type Queue = readonly QueuedAnswer[];
 
 export const samePair = (a: Pair, b: Pair): boolean => a.eventId === b.eventId && a.memberId === b.memberId;
 

@@ -2,6 +2,7 @@ import type { TeamEvent } from '@attendance/core/contract';
 import { ANSWER_GROUPS, groupOf, wallClock } from '@attendance/core/rules';
 import { t } from 'i18next';
 import type { DateTexts } from '../../i18n/dateTexts';
+import { nameOf } from '../../offline/queueAnswer';
 
 /** The answers as a message for a chat: names by status, and never a reason. */
 export function answersText(event: TeamEvent, timeZone: string, dates: DateTexts): string {
@@ -14,9 +15,7 @@ export function answersText(event: TeamEvent, timeZone: string, dates: DateTexts
   ];
   const groups = ANSWER_GROUPS.filter((group) => event.counts[group] > 0).map((group) => [
     `${t(`answers.group.${group}`)} (${event.counts[group]})`,
-    ...event.answers
-      .filter((answer) => groupOf(answer) === group)
-      .map((answer) => `- ${answer.memberName ?? t('common.formerMember')}`),
+    ...event.answers.filter((answer) => groupOf(answer) === group).map((answer) => `- ${nameOf(answer)}`),
   ]);
   return [heading.filter(Boolean), ...groups].map((lines) => lines.join('\n')).join('\n\n');
 }
