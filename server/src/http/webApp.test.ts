@@ -25,13 +25,17 @@ afterAll(() => rmSync(folder, { recursive: true }));
 const server = withTestServer({ env: { WEB_DIR: join(folder, 'dist') } });
 const get = (url, headers = {}) => server.app.inject({ url, headers });
 
-test.each(['/', '/join/2ABCDEFGHJKM?from=chat', '/app', '/app/teams/1/events/2'])(
-  '%s is the app, never cached blindly',
-  async (url) => {
-    const { body, headers } = await get(url);
-    expect([body, headers['cache-control']]).toEqual(['<title>App</title>', 'no-cache']);
-  },
-);
+test.each([
+  '/',
+  '/join',
+  '/join/2ABCDEFGHJKM?from=chat',
+  '/join/2ABCDEFGHJKM/',
+  '/app',
+  '/app/teams/1/events/2',
+])('%s is the app, never cached blindly', async (url) => {
+  const { body, headers } = await get(url);
+  expect([body, headers['cache-control']]).toEqual(['<title>App</title>', 'no-cache']);
+});
 
 test('files with a hash in their name are cached for good, and the service worker is not', async () => {
   const caching = async (url) => (await get(url)).headers['cache-control'];

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 import { Refusal } from './refusal';
 
-const PAGE_PATHS = ['/', '/join/:code', '/app', '/app/*'];
+const PAGE_PATHS = ['/', '/join', '/join/*', '/app', '/app/*'];
 // Their names hold a hash of their content.
 const HASHED_FILES = /^(_expo[\\/]static|assets)[\\/]/;
 
