@@ -156,3 +156,15 @@ test.each([
     { kind: 'car_dissolved', text: expect.stringContaining('Ada and Ben') },
   ]);
 });
+
+test('a parent whose link to a child is removed no longer drives for that child, but still for the sibling', async () => {
+  const { coach, driver, parent, path } = await setUp(['Ada', 'Ben']);
+  const [ada, ben] = parent.childIds;
+  const car = await parent.post(path, { driverMemberId: ada, seats: 2 });
+  await parent.post(path, { driverMemberId: ben, seats: 2 });
+  await coach.put(`/carpools/${car.id}/rides/${coach.memberId}`);
+
+  await coach.delete(`/members/${ada}/guardians/${parent.userId}`);
+  expect((await coach.get(path)).items.map((each) => each.driverMemberId)).toEqual([driver.memberId, ben]);
+  expect(await noticesOf(coach)).toMatchObject([{ kind: 'car_dissolved' }]);
+});

@@ -35,3 +35,20 @@ export async function dissolveCars(
     cars.map((event) => event.id),
   );
 }
+
+/** The upcoming cars that a parent drives for this child, or for any. The child stays, but nobody is at the wheel. */
+export async function dissolveParentsCars(write: TeamWrite, userId: string, childId?: string): Promise<void> {
+  const driven = await write.db
+    .selectFrom('carpools')
+    .innerJoin('events', 'events.id', 'carpools.eventId')
+    .select(['carpools.id', 'driverMemberId'])
+    .where('carpools.teamId', '=', write.team.id)
+    .where('driverUserId', '=', userId)
+    .where('startsAt', '>', write.now)
+    .execute();
+  const orphaned = driven.filter((car) => childId === undefined || car.driverMemberId === childId);
+  await dissolveCars(
+    write,
+    orphaned.map(({ id }) => id),
+  );
+}

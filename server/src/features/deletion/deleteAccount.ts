@@ -5,7 +5,7 @@ import type { Db } from '../../db/db';
 import { isAnyOf } from '../../db/expressions';
 import type { Write } from '../../db/transact';
 import { Refusal } from '../../http/refusal';
-import { dissolveCars } from '../carpools/dissolveCars';
+import { dissolveParentsCars } from '../carpools/dissolveCars';
 import { dropUnusedImages } from '../images/images';
 import { byName } from '../members/byName';
 import { deactivateMembers } from '../members/leaving';
@@ -57,20 +57,8 @@ export async function previewDeletion(db: Db, userId: string): Promise<DeletionP
 }
 
 async function leaveTeam(write: TeamWrite, vanishing: VanishingMember[]): Promise<void> {
-  const { db, now, team, userId } = write;
-  // The child may stay in the team, but nobody is at the wheel any more.
-  const driven = await db
-    .selectFrom('carpools')
-    .innerJoin('events', 'events.id', 'carpools.eventId')
-    .select('carpools.id')
-    .where('carpools.teamId', '=', team.id)
-    .where('driverUserId', '=', userId)
-    .where('startsAt', '>', now)
-    .execute();
-  await dissolveCars(
-    write,
-    driven.map(({ id }) => id),
-  );
+  const { team, userId } = write;
+  await dissolveParentsCars(write, userId);
   const leaving = vanishing.filter((member) => member.active && member.teamId === team.id);
   await deactivateMembers(
     write,

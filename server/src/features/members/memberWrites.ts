@@ -6,6 +6,7 @@ import type { TeamWrite } from '../../access/teamAccess';
 import { loadTeamUsers } from '../../access/teamUsers';
 import type { Db } from '../../db/db';
 import { invalidInput, Refusal } from '../../http/refusal';
+import { dissolveParentsCars } from '../carpools/dissolveCars';
 import { deactivateMembers, withAccessLoss } from './leaving';
 import { type ActiveMember, viewMember } from './memberViews';
 
@@ -72,5 +73,6 @@ export async function unlinkGuardian(write: TeamWrite, memberId: string, userId:
       .where('parentUserId', '=', userId)
       .execute(),
   );
+  await dissolveParentsCars(write, userId, memberId);
   await barFromTeamLink(write, lost);
 }
