@@ -3,7 +3,7 @@ import { IN_MEMORY } from '../server/src/settings';
 import { runServer } from '../server/src/runServer';
 import { DEMO_SIGN_INS, seedDemo } from './demo/seedDemo';
 
-const { url } = await runServer({ PORT: process.env.PORT, DATA_DIR: IN_MEMORY, LOG_LEVEL: 'warn' });
+const { url } = await runServer({ PORT: process.env.PORT, DATA_DIR: IN_MEMORY });
 console.log('Making the demo team…');
 await seedDemo(url);
 console.log(`

@@ -11,7 +11,7 @@ const EXPO_PORT = '8081';
 const appFolder = join(PROJECT_ROOT, 'app');
 const expoCli = createRequire(join(appFolder, 'package.json')).resolve('expo/bin/cli');
 
-const server = await runServer({ HOST: '0.0.0.0', LOG_LEVEL: 'warn', ...process.env });
+const server = await runServer({ HOST: '0.0.0.0', ...process.env });
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? networkUrls(server.port)[0];
 const host = URL.parse(serverUrl ?? '')?.hostname;
 

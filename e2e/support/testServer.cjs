@@ -10,7 +10,6 @@ module.exports = function startTestServer() {
       WEB_DIR: process.env.WEB_DIR,
       DATA_DIR: ':memory:',
       PORT: '0',
-      LOG_LEVEL: 'warn',
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -74,3 +74,8 @@ describe('a wrong setting', () => {
     expect(read).not.toThrow('hunter2');
   });
 });
+
+it('logs each request where codes go out by mail, and not where they are read from the terminal', () => {
+  expect(readSettings({ SMTP_URL }).logLevel).toBe('info');
+  expect(readSettings({ HOST: '0.0.0.0' }).logLevel).toBe('warn');
+});

@@ -113,17 +113,19 @@ export function readSettings(env: Environment): Settings {
   }
 
   const databaseUrl = read('DATABASE_URL');
+  const smtpUrl = read('SMTP_URL');
   const settings = {
     port: read('PORT') ?? 3000,
     host: read('HOST') ?? '127.0.0.1',
     dataDir: read('DATA_DIR', textOf('DATA_DIR') ?? (databaseUrl ? null : 'data')) ?? IN_MEMORY,
     databaseUrl,
-    smtpUrl: read('SMTP_URL'),
+    smtpUrl,
     mailFrom: read('MAIL_FROM'),
     publicUrl: read('PUBLIC_URL'),
     trustProxy: read('TRUST_PROXY'),
     dataLocation: textOf('DATA_LOCATION'),
-    logLevel: read('LOG_LEVEL') ?? 'info',
+    // Without mail, someone reads the terminal, where a line for each request would bury the sign-in codes.
+    logLevel: read('LOG_LEVEL') ?? (smtpUrl ? 'info' : 'warn'),
     webDir: resolve(textOf('WEB_DIR') ?? BUILT_WEB_APP),
   };
   if (textOf('PUBLIC_URL') && !textOf('SMTP_URL')) {

@@ -39,7 +39,7 @@ export async function startTestServer(options: TestOptions = {}): Promise<TestSe
   const { env, mail = null, clock = new TestClock(), engine = await testDatabase() } = options;
   const logged: string[] = [];
   const printed: string[] = [];
-  const settings = readSettings({ DATA_DIR: IN_MEMORY, ...env });
+  const settings = readSettings({ DATA_DIR: IN_MEMORY, LOG_LEVEL: 'info', ...env });
   const write = (line: string): void => {
     logged.push(line);
     if (line.includes('"request failed"')) console.error(line);
