@@ -148,6 +148,32 @@ export const scenarios = [
   ),
 
   scenario(
+    'offline, the next event’s cars and duties open without an earlier visit',
+    async ({ ui, world }) => {
+      const { team, coach } = await world.team();
+      const player = await world.player(team);
+      const { id } = await world.event(coach, team);
+      await coach.call('POST', `/events/${id}/carpools`, {
+        driverMemberId: coach.memberId,
+        seats: 2,
+        note: 'From the station',
+      });
+      await coach.call('POST', `/events/${id}/duties`, {
+        title: 'Oranges',
+        assigneeMemberId: player.memberId,
+      });
+      await enterTeam(ui, player, team);
+      await stored(ui, 'Oranges');
+      await ui.setOffline(true);
+      await ui.tap('Training');
+      await ui.tap('Carpools');
+      await ui.see('From the station');
+      await ui.launch(`/app/teams/${team.id}/events/${id}/duties`);
+      await ui.seeInOrder(['Oranges', 'Paul Player']);
+    },
+  ),
+
+  scenario(
     'offline, absences can be read, and saving one is disabled with the reason',
     async ({ ui, world }) => {
       const { team } = await world.team();

@@ -1,30 +1,36 @@
 import type { Team, TeamEvent } from '@attendance/core/contract';
 import { MINUTE_MS, ownMemberIds } from '@attendance/core/rules';
+import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useConnection } from '../stores/connection';
 import { scheduleQuery, teamAbsencesQuery } from './absences';
+import { carpoolsQuery } from './carpools';
+import { dutiesQuery } from './duties';
 import { detailQuery } from './events';
 import { queryClient } from './queryClient';
 
-const DETAILS_KEPT = 12;
-const staleTime = 10 * MINUTE_MS;
+const EVENTS_WITH_DETAILS = 12;
+const EVENTS_WITH_CARS_AND_DUTIES = 3;
 // The first screen and its taps come first.
 const START_AFTER_MS = 300;
 
-/** Fetches the next events' details and the absences ahead of need, so that they open with no signal. */
+function prefetch<T>(query: FetchQueryOptions<T>): () => Promise<void> {
+  return () => queryClient.prefetchQuery({ ...query, staleTime: 10 * MINUTE_MS });
+}
+
+/** Fetches what is needed at the pitch ahead of time, so that it opens with no signal. */
 export function useKeepReady(team: Team, events: TeamEvent[] | undefined, fetchedAt: number): void {
   useEffect(() => {
     let wanted = true;
+    const next = (count: number): string[] => (events ?? []).slice(0, count).map(({ id }) => id);
     const fetches = [
-      ...(events ?? []).slice(0, DETAILS_KEPT).map(
-        ({ id }) =>
-          () =>
-            queryClient.prefetchQuery({ ...detailQuery(team.id, id), staleTime }),
-      ),
-      ...ownMemberIds(team).map(
-        (id) => () => queryClient.prefetchQuery({ ...scheduleQuery(team.id, id), staleTime }),
-      ),
-      () => queryClient.prefetchQuery({ ...teamAbsencesQuery(team), staleTime }),
+      ...next(EVENTS_WITH_DETAILS).map((id) => prefetch(detailQuery(team.id, id))),
+      ...ownMemberIds(team).map((id) => prefetch(scheduleQuery(team.id, id))),
+      prefetch(teamAbsencesQuery(team)),
+      ...next(EVENTS_WITH_CARS_AND_DUTIES).flatMap((id) => [
+        prefetch(carpoolsQuery(team.id, id)),
+        prefetch(dutiesQuery(team.id, id)),
+      ]),
     ];
     const timer = setTimeout(async () => {
       for (const fetchOne of fetches) if (wanted && !useConnection.getState().offline) await fetchOne();
