@@ -39,9 +39,13 @@ export function usePeopleInMyCare(): Loadable<TeamPerson[]> {
 
 export type ScheduledPerson = TeamPerson & { schedule: MemberSchedule };
 
-export function useSchedules(people: TeamPerson[]): Loadable<ScheduledPerson[]> {
+/** `checked` is false until the server has been asked, since the device's copy may be days old. */
+export function useSchedules(people: TeamPerson[]): Loadable<ScheduledPerson[]> & { checked: boolean } {
   const schedules = useQueries({
     queries: people.map(({ team, member }) => scheduleQuery(team.id, member.id)),
   });
-  return joined(schedules, (schedule, index) => (people[index] ? [{ ...people[index], schedule }] : []));
+  return {
+    ...joined(schedules, (schedule, index) => (people[index] ? [{ ...people[index], schedule }] : [])),
+    checked: schedules.every((query) => query.isFetchedAfterMount),
+  };
 }

@@ -19,6 +19,7 @@ export interface PersonPreview {
 
 export interface Preview {
   people: PersonPreview[];
+  /** `loading` also while `people` come from the device's copy. */
   state: 'ready' | 'loading' | 'unavailable' | 'incomplete';
 }
 
@@ -32,12 +33,12 @@ export function useAbsencePreview(
   if (!schedules.data) return { people: [], state: schedules.error ? 'unavailable' : 'loading' };
 
   const change = { before, after: periodOf(values) };
-  const people = schedules.data.map((person) => ({
-    person,
-    effects: effectsOf(person, change),
-    replaced: effectsOf(person, { ...change, replaceAnswers: true }).filter((effect) => effect.replaceable),
-  }));
-  return { people, state: 'ready' };
+  const people = schedules.data.map((person) => {
+    const effects = effectsOf(person, change);
+    const replaceable = effects.filter((effect) => effect.replaceable).map(({ event }) => event);
+    return { person, effects, replaced: effectsOf(person, { ...change, replaceAnswers: true }, replaceable) };
+  });
+  return { people, state: schedules.checked ? 'ready' : 'loading' };
 }
 
 export function AbsencePreview({ preview: { people, state } }: { preview: Preview }): ReactNode {
@@ -49,7 +50,7 @@ export function AbsencePreview({ preview: { people, state } }: { preview: Previe
       <Words role="heading" look="heading">
         {t('absences.previewTitle')}
       </Words>
-      {state !== 'ready' && (
+      {people.length === 0 && (
         <Words look="detail" ink="muted">
           {t(state === 'loading' ? 'absences.previewLoading' : 'absences.previewOffline')}
         </Words>

@@ -81,7 +81,7 @@ export function AbsenceSaveBar({ form, preview, blockedBy }: AbsenceSaveBarProps
               small
               kind={replace ? 'filled' : 'outline'}
               label={t(replace ? 'absences.replaceYes' : 'absences.replaceNo')}
-              disabled={form.saving}
+              disabled={form.saving || preview.state === 'loading'}
               busy={form.saving && form.values.replaceAnswers === replace}
               onPress={() => save(replace)}
             />

@@ -15,8 +15,9 @@ export interface PlannedChange {
 export function effectsOf(
   { team, schedule }: ScheduledPerson,
   { before, after, replaceAnswers = false }: PlannedChange,
+  events: ScheduledEvent[] = schedule.events,
 ): Effect[] {
   const others = schedule.absences.filter((absence) => absence.id !== before?.id);
   const viewer = { timeZone: team.timeZone, now: serverNow(), isCoach: team.isCoach };
-  return previewAbsence(schedule.events, { before, after, others, replaceAnswers }, viewer);
+  return previewAbsence(events, { before, after, others, replaceAnswers }, viewer);
 }

@@ -135,7 +135,7 @@ export function AbsenceEditorScreen({ route: { params } }: ScreenProps<'AbsenceE
     return <AbsenceForm people={people.data} editing={{ person, absence }} />;
   const missing = [people, schedules].find((query) => query.data === undefined);
   return (
-    <Page title={t('absences.title')}>
+    <Page title={t(params.absenceId ? 'absences.editTitle' : 'absences.add')} noRefresh>
       {missing ? (
         <NotLoaded query={missing} />
       ) : (
