@@ -3,6 +3,7 @@ import { toInstant } from '@attendance/core/rules';
 import {
   type InfiniteData,
   type QueryKey,
+  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
   type UseQueryResult,
@@ -10,7 +11,7 @@ import {
 import { fetchEvent, fetchPastEvents, fetchUpcomingEvents } from '../api/events';
 import { withKeptAnswer } from '../offline/shownAnswers';
 import { serverNow } from '../stores/clock';
-import { usePages } from './paging';
+import { pagesQuery } from './paging';
 import { eventKey, queryClient, refresh, teamKey } from './queryClient';
 
 const upcomingKey = (teamId: string): QueryKey => teamKey(teamId, 'upcoming');
@@ -28,7 +29,9 @@ export function useUpcomingEvents(teamId: string): UseQueryResult<TeamEvent[]> {
 }
 
 export function usePastEvents(teamId: string): UseInfiniteQueryResult<TeamEvent[]> {
-  return usePages(pastKey(teamId), (cursor) => fetchPastEvents(teamId, toInstant(serverNow()), cursor));
+  return useInfiniteQuery(
+    pagesQuery(pastKey(teamId), (cursor) => fetchPastEvents(teamId, toInstant(serverNow()), cursor)),
+  );
 }
 
 export function useEventDetail(teamId: string, eventId: string): UseQueryResult<EventDetail> {

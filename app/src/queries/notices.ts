@@ -1,17 +1,25 @@
 import type { Notice } from '@attendance/core/contract';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { InfiniteQueryObserver, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { fetchNotices, markNoticesRead } from '../api/notices';
-import { usePages } from './paging';
-import { refresh } from './queryClient';
+import { pagesQuery } from './paging';
+import { queryClient, refresh } from './queryClient';
 
-const NOTICES_KEY = ['notices'];
+const noticesQuery = pagesQuery(['notices'], fetchNotices);
 
 export function useNotices(): UseInfiniteQueryResult<Notice[]> {
-  return usePages(NOTICES_KEY, fetchNotices);
+  return useInfiniteQuery(noticesQuery);
+}
+
+/** Keeps the list current on every screen, and reports it each time that it has come from the server. */
+export function watchNotices(listener: (notices: Notice[]) => void): () => void {
+  return new InfiniteQueryObserver(queryClient, noticesQuery).subscribe(({ data, dataUpdatedAt }) => {
+    // The device's copy is restored with no time.
+    if (data && dataUpdatedAt > 0) listener(data);
+  });
 }
 
 export function refreshNotices(): Promise<void> {
-  return refresh(NOTICES_KEY);
+  return refresh(noticesQuery.queryKey);
 }
 
 /** Offline they stay marked as new, which loses nothing. */

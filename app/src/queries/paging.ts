@@ -2,7 +2,7 @@ import type { List } from '@attendance/core/contract';
 import {
   type InfiniteData,
   type QueryKey,
-  useInfiniteQuery,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { FlatListProps } from 'react-native';
@@ -12,17 +12,17 @@ function allPages<T>(data: InfiniteData<List<T>>): T[] {
 }
 
 /** A list that grows without end, fetched a page at a time. */
-export function usePages<T>(
+export function pagesQuery<T>(
   queryKey: QueryKey,
   fetchPage: (cursor?: string) => Promise<List<T>>,
-): UseInfiniteQueryResult<T[]> {
-  return useInfiniteQuery({
+): UseInfiniteQueryOptions<List<T>, Error, T[], QueryKey, string> {
+  return {
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: allPages<T>,
-  });
+  };
 }
 
 /** The list props that fetch the next page as the end comes near. */

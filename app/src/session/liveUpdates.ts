@@ -9,11 +9,17 @@ import { refreshNotices } from '../queries/notices';
 import { refresh, teamKey } from '../queries/queryClient';
 import { refreshTeams } from '../queries/teams';
 import { useConnection } from '../stores/connection';
-import { startNoticeAlerts } from './notifications';
 import { syncAccount } from './syncAccount';
 
-function catchUp(): void {
+// A new socket brings a catch-up of its own, but some networks block sockets.
+const SOCKET_GRACE_MS = 1000;
+
+function sendQueued(): void {
   void useAnswerQueue.getState().queue?.resume();
+}
+
+function catchUp(): void {
+  sendQueued();
   void refresh();
   void syncAccount();
 }
@@ -35,18 +41,19 @@ function onMessage(message: LiveMessage): void {
 
 /** Keeps what is on screen current, until the returned function is called. */
 export function startLiveUpdates(token: string): () => void {
-  const alerts = startNoticeAlerts(token);
+  let withoutSocket: ReturnType<typeof setTimeout> | undefined;
   const socket = openLiveSocket(token, {
     onMessage(message) {
-      if (message.type === 'notice.added' || message.type === 'ready') alerts.look();
+      if (message.type === 'ready') clearTimeout(withoutSocket);
       onMessage(message);
     },
     onDropped: () => void probeServer(),
   });
-  // Catching up does not wait for the socket, which some networks block.
   const wake = (): void => {
+    sendQueued();
     socket.reconnect();
-    catchUp();
+    clearTimeout(withoutSocket);
+    withoutSocket = setTimeout(catchUp, SOCKET_GRACE_MS);
   };
   const stopWatchingConnection = useConnection.subscribe(({ offline }) => {
     if (!offline) wake();
@@ -58,6 +65,6 @@ export function startLiveUpdates(token: string): () => void {
     stopWatchingConnection();
     foreground.remove();
     socket.close();
-    alerts.stop();
+    clearTimeout(withoutSocket);
   };
 }

@@ -1,20 +1,17 @@
+import type { Notice } from '@attendance/core/contract';
 import { MINUTE_MS, toMillis } from '@attendance/core/rules';
 import { StackActions } from '@react-navigation/native';
-import { fetchLatestNotices, registerPushToken } from '../api/noticeAlerts';
+import { registerPushToken } from '../api/notices';
 import { navigator } from '../navigation/navigator';
+import { inTurn } from '../offline/inTurn';
 import { devicePushToken, openNoticeDisplay } from '../platform/notifications';
 import type { NoticeTarget } from '../platform/types';
+import { watchNotices } from '../queries/notices';
 import { serverNow } from '../stores/clock';
 import { closeAllSheets } from '../stores/sheets';
 
 /** What came while the app slept for longer waits under the bell, so that waking brings no burst of alerts. */
 const NEWS_FOR_MS = 10 * MINUTE_MS;
-
-export interface NoticeAlerts {
-  /** Shows the notices that came since the last look. */
-  look(): void;
-  stop(): void;
-}
 
 function openTarget({ teamId, eventId }: NoticeTarget): void {
   closeAllSheets();
@@ -24,11 +21,12 @@ function openTarget({ teamId, eventId }: NoticeTarget): void {
   );
 }
 
-export function startNoticeAlerts(sessionToken: string): NoticeAlerts {
+/** Shows each new notice of whoever is signed in, until the returned function is called. */
+export function startNoticeAlerts(): () => void {
   let stopped = false;
   let known: Set<string> | null = null;
-  let looking = Promise.resolve();
   let stopWaiting = (): void => {};
+  const takeTurn = inTurn();
 
   const display = openNoticeDisplay((target) => {
     if (navigator.isReady()) return openTarget(target);
@@ -39,33 +37,28 @@ export function startNoticeAlerts(sessionToken: string): NoticeAlerts {
     });
   });
 
-  async function showNews(): Promise<void> {
-    if (stopped) return;
-    const { items } = await fetchLatestNotices(sessionToken);
+  function showNews(notices: Notice[]): void {
     const before = known;
-    known = new Set(items.map(({ id }) => id));
-    // The first look only learns what was there already.
-    if (stopped || !before) return;
-    const news = items.filter(
+    known = new Set(notices.map(({ id }) => id));
+    // The first list only tells what was there already.
+    if (!before) return;
+    const news = notices.filter(
       ({ id, read, createdAt }) =>
         !before.has(id) && !read && serverNow() - toMillis(createdAt) < NEWS_FOR_MS,
     );
-    for (const notice of news.reverse()) await display.show(notice);
+    for (const notice of news.reverse()) void takeTurn(() => display.show(notice));
   }
 
-  // A look or a registration that fails costs nothing that the bell does not make up for.
-  const look = (): void => void (looking = looking.then(showNews).catch(() => {}));
-  look();
+  const stopWatching = watchNotices(showNews);
+  // A registration that fails costs nothing that the bell does not make up for.
   devicePushToken()
-    .then((pushToken) => (pushToken && !stopped ? registerPushToken(pushToken, sessionToken) : undefined))
+    .then((pushToken) => (pushToken && !stopped ? registerPushToken(pushToken) : undefined))
     .catch(() => {});
 
-  return {
-    look,
-    stop() {
-      stopped = true;
-      stopWaiting();
-      display.close();
-    },
+  return () => {
+    stopped = true;
+    stopWatching();
+    stopWaiting();
+    display.close();
   };
 }

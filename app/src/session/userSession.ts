@@ -10,6 +10,7 @@ import { useAccount, useSession } from '../stores/session';
 import { closeAllSheets } from '../stores/sheets';
 import { hideToast } from '../stores/toasts';
 import { startLiveUpdates } from './liveUpdates';
+import { startNoticeAlerts } from './notifications';
 
 let running: (() => void)[] = [];
 
@@ -18,6 +19,7 @@ export async function enterSession(userId: string, token: string): Promise<void>
   await restoreCache(userId);
   running = [mirrorCache(userId), await openUserQueue(userId, token), startLiveUpdates(token)];
   useSession.setState({ token, expired: false });
+  running.push(startNoticeAlerts());
 }
 
 /** Stops all that runs for the user. What is stored on the device stays. */
