@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { answerButton, enterCode, enterTeam, eventually, type Stage, switchUser } from '../support/stage';
 import { browserUi } from './browserUi';
 import { test } from './fixtures';
+import { busyTeam } from './tour';
 
 async function playerOnHome({ ui, world }: Stage) {
   const { team, coach } = await world.team();
@@ -18,6 +19,14 @@ async function playerOnHome({ ui, world }: Stage) {
     eventually(async () => expect(await statuses()).toEqual(expected));
   return { team, coach, player, training, saved };
 }
+
+test('the server itself serves every screen’s address, for a reload with no service worker', async ({
+  world,
+}) => {
+  for (const path of Object.values((await busyTeam(world)).paths)) {
+    expect.soft((await fetch(world.url + path)).headers.get('content-type'), path).toContain('text/html');
+  }
+});
 
 test('two tabs keep each other’s queued answers', async ({ ui, world, context }) => {
   const { saved } = await playerOnHome({ ui, world });
@@ -97,11 +106,51 @@ test('an answer queued before a 401 waits for its own user, and is not sent as t
 
 test('with the socket blocked, the refresh button brings news', async ({ ui, world, page }) => {
   await page.routeWebSocket('**/live', (socket) => socket.close());
-  const { coach, training } = await playerOnHome({ ui, world });
+  const { team, coach, training } = await playerOnHome({ ui, world });
   await world.answer(coach, training, coach.memberId, 'unsure');
   await ui.tap('Refresh');
   await ui.see('1 Unsure');
   await ui.seeNo('Offline.');
+
+  await ui.tap('Lions, switch team');
+  await ui.see('2 events to answer');
+  await world.event(coach, team);
+  await ui.tap('Refresh');
+  await ui.see('3 events to answer');
+});
+
+test('with the socket blocked, coming back online still fetches what was missed', async ({
+  ui,
+  world,
+  page,
+}) => {
+  await page.routeWebSocket('**/live', (socket) => socket.close());
+  const { coach, training } = await playerOnHome({ ui, world });
+  await ui.setOffline(true);
+  await ui.see('Offline.');
+  await coach.call('PATCH', `/events/${training.id}`, { title: 'Sprints' });
+  await ui.setOffline(false);
+  await ui.see('Sprints');
+});
+
+test('the absence form does not save on an outdated preview, which could skip its question', async ({
+  ui,
+  world,
+  page,
+}) => {
+  await page.routeWebSocket('**/live', (socket) => socket.close());
+  const { player, training } = await playerOnHome({ ui, world });
+  await eventually(async () => expect(await ui.storedOnDevice()).toContain('"explicit":null'));
+  await world.answer(player, training, player.memberId, 'in');
+  let signalReturns;
+  const signal = new Promise((resolve) => (signalReturns = resolve));
+  await page.route('**/schedule', (route) => signal.then(() => route.continue()));
+  await ui.tap('Add absence');
+  await ui.pick('Last day', world.day(3));
+  await ui.see('1 event becomes Out');
+  await ui.seeControl('Save', { disabled: true });
+  signalReturns();
+  await ui.seeControl('Yes, set to Out', { disabled: false });
 });
 
 test('31 February, typed into the absence form, is named as the cause', async ({ ui, world, page }) => {

@@ -136,6 +136,31 @@ export const scenarios = [
     },
   ),
 
+  scenario('statistics show the season that is chosen', async ({ ui, world }) => {
+    const { team, coach } = await world.team();
+    const player = await world.player(team);
+    await coach.call('POST', `/teams/${team.id}/seasons`, {
+      name: 'Early days',
+      startDate: world.day(-800),
+      endDate: world.day(-700),
+    });
+    for (const [day, present] of [
+      [0, true],
+      [-750, false],
+    ] as const) {
+      const { id } = await world.event(coach, team, { startsAt: world.at(day, '00:00') });
+      await coach.call('PUT', `/events/${id}/attendance`, {
+        entries: [{ memberId: player.memberId, present }],
+      });
+    }
+    await enterTeam(ui, player, team);
+    await ui.tap('Statistics');
+    await ui.seeInOrder(['100%', 'Paul Player', '1 of 1 event']);
+    await ui.tap('Early days');
+    await ui.seeInOrder(['Paul Player', '0 of 1 event']);
+    await ui.seeNo('100%');
+  }),
+
   scenario(
     'a coach adds and assigns duties; a player takes, releases and finishes them',
     async ({ ui, world }) => {

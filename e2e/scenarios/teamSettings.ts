@@ -76,6 +76,10 @@ export const scenarios = [
       await ui.see('Passing drills');
       await ui.see('This team is read-only until a coach subscribes');
       await ui.seeControl(/^In: /, { disabled: true });
+      await ui.tap('Lions, switch team');
+      await ui.see('Your teams');
+      await ui.seeNo('to answer');
+      await ui.tap('Back');
 
       await coach.call('POST', `/teams/${team.id}/subscription/purchase`);
       await ui.seeNo('read-only');

@@ -5,14 +5,13 @@ import { useLeaveGuard } from './useLeaveGuard';
 
 type FormPageProps<Values> = SaveBarProps<Values> & {
   title: string;
-  actions?: ReactNode;
   children: ReactNode;
 };
 
-export function FormPage<Values>({ title, actions, children, ...saveBar }: FormPageProps<Values>): ReactNode {
+export function FormPage<Values>({ title, children, ...saveBar }: FormPageProps<Values>): ReactNode {
   useLeaveGuard(saveBar.form);
   return (
-    <Page title={title} actions={actions} noRefresh footer={<SaveBar {...saveBar} />}>
+    <Page title={title} noRefresh footer={<SaveBar {...saveBar} />}>
       {children}
     </Page>
   );

@@ -14,7 +14,7 @@ interface CalloutProps {
   icon?: GlyphName;
   /** From edge to edge, under the top band. */
   flush?: boolean;
-  /** A link at the end of the line. */
+  /** A link at the end of the line or, where there is no room, below it. */
   aside?: ReactNode;
   /** Buttons below the text. */
   children?: ReactNode;
@@ -22,6 +22,8 @@ interface CalloutProps {
 
 const styles = StyleSheet.create({
   box: { padding: 12, borderRadius: RADIUS.inset },
+  line: { justifyContent: 'flex-end', rowGap: 0 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   text: { flex: 1 },
   flush: { paddingHorizontal: 16, paddingVertical: 8 },
 });
@@ -31,11 +33,13 @@ export function Callout({ text, tone = 'accent', icon, flush, aside, children }:
   const failed = tone === 'out';
   return (
     <Column gap={8} style={[flush ? styles.flush : styles.box, { backgroundColor: wash }]}>
-      <Row role={failed ? 'alert' : 'status'}>
-        <Glyph name={icon ?? (failed ? 'alert-circle-outline' : 'information-outline')} color={ink} />
-        <Words look="detail" style={styles.text}>
-          {text}
-        </Words>
+      <Row wrap style={styles.line}>
+        <Row role={failed ? 'alert' : 'status'} style={styles.message}>
+          <Glyph name={icon ?? (failed ? 'alert-circle-outline' : 'information-outline')} color={ink} />
+          <Words look="detail" style={styles.text}>
+            {text}
+          </Words>
+        </Row>
         {aside}
       </Row>
       {children ? <Row wrap>{children}</Row> : null}

@@ -13,15 +13,15 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { CONTROL_HEIGHT } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { OfflineBanner } from './OfflineBanner';
-import { RefreshButton } from './RefreshButton';
+import { refreshButton } from './RefreshButton';
 import { TopBand } from './TopBand';
 
 const MARGIN = 16;
 
 export interface PageProps {
   title: string;
-  /** Glyph buttons at the right of the top band. */
-  actions?: ReactNode;
+  /** A glyph button at the right of the top band. */
+  action?: ReactNode;
   /** Replaces the top band. */
   header?: ReactNode;
   /** Pinned under the content, above the keyboard. */
@@ -54,10 +54,15 @@ function useBottomInset(): number {
 function Frame({ page, children }: { page: PageProps; children: ReactNode }): ReactNode {
   const styles = useStyles();
   const bottom = useBottomInset();
-  const { title, actions = page.noRefresh ? null : <RefreshButton />, header, footer, floating } = page;
+  const { title, action, noRefresh, header, footer, floating } = page;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {header ?? <TopBand title={title} actions={actions} />}
+      {header ?? (
+        <TopBand title={title}>
+          {!noRefresh && refreshButton}
+          {action}
+        </TopBand>
+      )}
       <OfflineBanner />
       <View style={[styles.body, floating && !footer ? { marginBottom: bottom } : null]}>
         {children}

@@ -4,11 +4,12 @@ import { Platform } from 'react-native';
 import { refresh } from '../../queries/queryClient';
 import { GlyphButton } from './GlyphButton';
 
-/** The web has no pull-to-refresh. */
-export function RefreshButton(): ReactNode {
+function RefreshButton(): ReactNode {
   const { t } = useTranslation();
-  if (Platform.OS !== 'web') return null;
   return (
     <GlyphButton icon="refresh" ink="onFill" label={t('common.refresh')} onPress={() => void refresh()} />
   );
 }
+
+/** Only on the web, which has no pull-to-refresh. */
+export const refreshButton = Platform.OS === 'web' && <RefreshButton />;

@@ -1,10 +1,10 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactNode, useContext } from 'react';
+import { Children, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAND_HEIGHT, TOUCH_SIZE } from '../../theme/metrics';
+import { BAND_HEIGHT, BAND_TEXT_SCALE, TOUCH_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { GlyphButton } from './GlyphButton';
 import { Row } from './Layout';
@@ -20,8 +20,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingBottom: BAND_PADDING,
   },
-  slot: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
 
 export function AccentGradient(props: ViewProps): ReactNode {
@@ -44,17 +43,29 @@ function BackButton(): ReactNode {
   return <GlyphButton icon="arrow-left" ink="onFill" label={t('common.back')} onPress={navigation.goBack} />;
 }
 
-export function TopBand({ title, actions }: { title: string; actions?: ReactNode }): ReactNode {
+/** Its children are the glyph buttons at the right. */
+export function TopBand({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  // As wide on both sides, so that the title is centred.
+  const slot = { width: Math.max(1, Children.toArray(children).length) * TOUCH_SIZE, height: TOUCH_SIZE };
   return (
     <Band>
-      <View style={styles.slot}>
+      <View style={slot}>
         <BackButton />
       </View>
-      <Words role="heading" look="title" ink="onFill" centered numberOfLines={2} style={styles.title}>
+      <Words
+        role="heading"
+        look="title"
+        ink="onFill"
+        centered
+        numberOfLines={2}
+        maxFontSizeMultiplier={BAND_TEXT_SCALE}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {title}
       </Words>
-      <Row gap={0} style={styles.slot}>
-        {actions}
+      <Row gap={0} style={slot}>
+        {children}
       </Row>
     </Band>
   );

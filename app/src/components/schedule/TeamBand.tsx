@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTeam } from '../../hooks/useTeam';
 import { useNotices } from '../../queries/notices';
-import { RADIUS } from '../../theme/metrics';
+import { BAND_TEXT_SCALE, RADIUS } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/usePalette';
 import { Avatar } from '../kit/Avatar';
 import { Glyph } from '../kit/Glyph';
 import { GlyphButton } from '../kit/GlyphButton';
-import { RefreshButton } from '../kit/RefreshButton';
+import { refreshButton } from '../kit/RefreshButton';
 import { Tappable } from '../kit/Tappable';
 import { Band } from '../kit/TopBand';
 import { Words } from '../kit/Words';
@@ -57,12 +57,12 @@ export function TeamBand(): ReactNode {
         style={useStyles().switcher}
       >
         <Avatar name={name} url={logoUrl} />
-        <Words look="title" ink="onFill" numberOfLines={1}>
+        <Words look="title" ink="onFill" numberOfLines={1} maxFontSizeMultiplier={BAND_TEXT_SCALE}>
           {name}
         </Words>
         <Glyph name="chevron-down" size={24} color={usePalette().onFill} />
       </Tappable>
-      <RefreshButton />
+      {refreshButton}
       <Bell />
     </Band>
   );

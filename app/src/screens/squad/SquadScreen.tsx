@@ -26,15 +26,15 @@ export function SquadScreen(): ReactNode {
   return (
     <ListPage
       title={t('common.tabs.Squad')}
-      actions={
-        team.isCoach ? (
+      action={
+        team.isCoach && (
           <GlyphButton
             icon="cog-outline"
             ink="onFill"
             label={t('settings.title')}
             onPress={() => navigate('TeamSettings')}
           />
-        ) : undefined
+        )
       }
       floating={team.isCoach && <AddButton label={t('squad.add')} blockedBy={blockedBy} onPress={addEntry} />}
       list={{

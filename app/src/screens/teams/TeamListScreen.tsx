@@ -11,12 +11,13 @@ import { Panel } from '../../components/kit/Panel';
 import { Tag } from '../../components/kit/Tag';
 import { SubscriptionTag } from '../../components/teams/SubscriptionTag';
 import { TeamHeading } from '../../components/teams/TeamHeading';
+import { useReadOnly } from '../../hooks/useWriteBlock';
 import { openTeam } from '../../navigation/navigator';
 import { useTeams } from '../../queries/teams';
 
 function TeamRow({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
-  const count = team.unansweredEvents;
+  const count = useReadOnly(team) ? 0 : team.unansweredEvents;
   return (
     <Panel>
       <TeamHeading
@@ -56,7 +57,7 @@ export function TeamListScreen(): ReactNode {
   return (
     <Page
       title={t('teams.title')}
-      actions={
+      action={
         <GlyphButton
           icon="account-circle-outline"
           ink="onFill"
