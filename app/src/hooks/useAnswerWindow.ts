@@ -1,5 +1,5 @@
-import type { Team, TeamEvent } from '@attendance/core/contract';
-import { type ClosedReason, closedReason } from '@attendance/core/rules';
+import type { Team } from '@attendance/core/contract';
+import { type AnswerWindow, type ClosedReason, closedReason } from '@attendance/core/rules';
 import { useByClock } from '../stores/clock';
 import { useReadOnly } from './useWriteBlock';
 
@@ -10,7 +10,7 @@ export interface AnswerWindowState {
 }
 
 /** Follows the server's clock, so a deadline closes the buttons while the screen is open. */
-export function useAnswerWindow(team: Team, event: TeamEvent): AnswerWindowState {
+export function useAnswerWindow(team: Team, event: AnswerWindow): AnswerWindowState {
   const readOnly = useReadOnly(team);
   const reason = useByClock((now) => closedReason(event, now, false));
   const open = useByClock((now) => closedReason(event, now, team.isCoach) === null);

@@ -6,6 +6,7 @@ import { Glyph, type GlyphName } from '../components/kit/Glyph';
 import { Row } from '../components/kit/Layout';
 import { Tappable } from '../components/kit/Tappable';
 import { inkColor, Words } from '../components/kit/Words';
+import { KeepReady } from '../queries/KeepReady';
 import { AgendaScreen } from '../screens/schedule/AgendaScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
 import { themedStyles, usePalette } from '../theme/usePalette';
@@ -70,6 +71,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 export function TeamTabs(): ReactNode {
   return (
     <TeamScope otherwise={<TeamListScreen />}>
+      <KeepReady />
       <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
         <Tabs.Screen name="Home" component={AgendaScreen} />
         <Tabs.Screen name="Absences" component={AbsencesScreen} />

@@ -56,6 +56,11 @@ export function closedReason(event: AnswerWindow, now: Moment, isCoach: boolean)
   return toMillis(now) > answersCloseAt(event) ? 'deadline_passed' : null;
 }
 
+/** For players and parents. */
+export function takesAnswers(event: AnswerWindow, now: Moment): boolean {
+  return closedReason(event, now, false) === null;
+}
+
 export function hasStarted(event: { startsAt: Moment }, now: Moment): boolean {
   return toMillis(event.startsAt) <= toMillis(now);
 }
@@ -85,13 +90,4 @@ export function countAnswers(answers: readonly { status: AnswerStatus | null }[]
   const counts: AnswerCounts = { in: 0, unsure: 0, out: 0, none: 0 };
   for (const answer of answers) counts[groupOf(answer)] += 1;
   return counts;
-}
-
-/** Whether one of my people has yet to answer, and still can. */
-export function needsAnswer(
-  event: AnswerWindow,
-  myAnswers: readonly { status: AnswerStatus | null }[],
-  now: Moment,
-): boolean {
-  return closedReason(event, now, false) === null && myAnswers.some((answer) => answer.status === null);
 }

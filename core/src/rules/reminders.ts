@@ -1,4 +1,11 @@
-import { answersCloseAt, type AnswerWindow, closedReason, type ClosedReason, hasStarted } from './answers';
+import {
+  answersCloseAt,
+  type AnswerWindow,
+  closedReason,
+  type ClosedReason,
+  hasStarted,
+  takesAnswers,
+} from './answers';
 import { HOUR_MS, MINUTE_MS, type Moment, toMillis } from './calendar';
 
 /** Why a coach cannot remind now, or null. A passed deadline does not stop a coach; the start does. */
@@ -14,6 +21,6 @@ export function waitUntilNextReminder(lastAt: Moment | null, now: Moment): numbe
 
 /** An overdue reminder still goes out, but never after the deadline. So an offset of 0 means the last minute. */
 export function automaticReminderIsDue(event: AnswerWindow, reminderHours: number, now: Moment): boolean {
-  const open = closedReason(event, now, false) === null && !hasStarted(event, now);
+  const open = takesAnswers(event, now) && !hasStarted(event, now);
   return open && toMillis(now) >= answersCloseAt(event) - Math.max(reminderHours * HOUR_MS, MINUTE_MS);
 }

@@ -1,14 +1,20 @@
-import type { TeamEvent } from '@attendance/core/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswerWindow } from '../../hooks/useAnswerWindow';
 import { useDateTexts } from '../../hooks/useDateTexts';
+import type { EventOutline } from '../../hooks/useEventOutline';
 import { useTeam } from '../../hooks/useTeam';
 import { useToday } from '../../stores/clock';
 import { InfoLine } from '../kit/InfoLine';
 
 /** Until when one can answer or, once the buttons are closed, why. */
-export function DeadlineLine({ event, small }: { event: TeamEvent; small?: boolean }): ReactNode {
+export const DeadlineLine = memo(function DeadlineLine({
+  event,
+  small,
+}: {
+  event: EventOutline;
+  small?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const dates = useDateTexts();
   const team = useTeam();
@@ -31,4 +37,4 @@ export function DeadlineLine({ event, small }: { event: TeamEvent; small?: boole
       text={small ? state : why}
     />
   );
-}
+});

@@ -1,9 +1,10 @@
+import type { TeamEvent } from '@attendance/core/contract';
 import { explicitPart, ownMemberIds } from '@attendance/core/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswerWindow } from '../../hooks/useAnswerWindow';
+import { useShownEvent } from '../../hooks/useShownEvent';
 import { useTeam } from '../../hooks/useTeam';
-import type { ShownEvent } from '../../offline/shownAnswers';
 import { Column, Row } from '../kit/Layout';
 import { Words } from '../kit/Words';
 import { AnswerButtons } from './AnswerButtons';
@@ -11,11 +12,12 @@ import { tapStatus } from './giveAnswer';
 import { PersonAnswer, type PersonAnswerProps } from './PersonAnswer';
 
 interface MyAnswersProps extends Pick<PersonAnswerProps, 'size' | 'eventName'> {
-  event: ShownEvent;
+  event: TeamEvent;
 }
 
 /** One row of buttons for each person that I answer for, and one for all of them. */
-export function MyAnswers({ event, ...look }: MyAnswersProps): ReactNode {
+export function MyAnswers({ event: stored, ...look }: MyAnswersProps): ReactNode {
+  const event = useShownEvent(stored);
   const { t } = useTranslation();
   const team = useTeam();
   const { mayAnswer } = useAnswerWindow(team, event);

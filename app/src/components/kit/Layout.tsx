@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { styleFor } from '../../theme/styleFor';
 
 interface GroupProps extends ViewProps {
   gap?: number;
@@ -7,6 +8,7 @@ interface GroupProps extends ViewProps {
   grow?: boolean;
 }
 
+const gapStyle = styleFor((gap: number) => ({ gap }));
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
@@ -14,7 +16,7 @@ const styles = StyleSheet.create({
 });
 
 export function Column({ gap = 12, grow, style, ...props }: GroupProps): ReactNode {
-  return <View {...props} style={[{ gap }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gapStyle(gap), grow && styles.grow, style]} />;
 }
 
 export function Row({ gap = 8, wrap, style, ...props }: GroupProps & { wrap?: boolean }): ReactNode {

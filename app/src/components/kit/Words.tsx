@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette, Tone } from '../../theme/palettes';
+import { styleFor } from '../../theme/styleFor';
 import { TYPE_SCALE } from '../../theme/typeScale';
 import { usePalette } from '../../theme/usePalette';
 
@@ -17,6 +18,7 @@ interface WordsProps extends TextProps {
   centered?: boolean;
 }
 
+const colorStyle = styleFor((color: string) => ({ color }));
 const looks = StyleSheet.create(TYPE_SCALE);
 const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
@@ -24,8 +26,6 @@ const styles = StyleSheet.create({
 });
 
 export function Words({ look = 'body', ink = 'text', centered, style, ...props }: WordsProps): ReactNode {
-  const color = inkColor(usePalette(), ink);
-  return (
-    <Text {...props} style={[looks[look], styles.shrinks, { color }, centered && styles.centered, style]} />
-  );
+  const color = colorStyle(inkColor(usePalette(), ink));
+  return <Text {...props} style={[looks[look], styles.shrinks, color, centered && styles.centered, style]} />;
 }

@@ -1,13 +1,14 @@
 import type { TeamEvent } from '@attendance/core/contract';
-import { needsAnswer, ownMemberIds } from '@attendance/core/rules';
+import { ownMemberIds, takesAnswers } from '@attendance/core/rules';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEventsWhile } from '../../hooks/useEventsWhile';
 import { useTeam } from '../../hooks/useTeam';
 import { useReadOnly } from '../../hooks/useWriteBlock';
+import type { Queue } from '../../offline/queuedAnswers';
 import { withQueue } from '../../offline/shownAnswers';
 import { useAnswerQueue } from '../../offline/userQueue';
-import { serverNow, useByClock } from '../../stores/clock';
 import { Chip } from '../kit/Chips';
 import { GlyphButton } from '../kit/GlyphButton';
 import { Row } from '../kit/Layout';
@@ -19,31 +20,39 @@ interface AgendaToolsProps {
   onFilter(eventIds: Set<string> | null): void;
 }
 
-export function AgendaTools({ events, filtered, onFilter }: AgendaToolsProps): ReactNode {
+function waitingAmong(open: TeamEvent[], queue: Queue): TeamEvent[] {
+  return open.filter((event) => withQueue(event, queue).answers.some(({ status }) => status === null));
+}
+
+/** `events` are those that are open for answers. */
+function WaitingFilter({ events, filtered, onFilter }: AgendaToolsProps): ReactNode {
+  const { t } = useTranslation();
+  const count = useAnswerQueue(({ entries }) => waitingAmong(events, entries).length);
+  const waitingIds = (): Set<string> =>
+    new Set(waitingAmong(events, useAnswerQueue.getState().entries).map(({ id }) => id));
+  return (
+    <Chip
+      role="checkbox"
+      icon={count > 0 ? 'filter-variant' : 'check-all'}
+      label={count > 0 ? t('schedule.needAnswer', { count }) : t('schedule.allAnswered')}
+      chosen={filtered}
+      disabled={count === 0 && !filtered}
+      onPress={() => onFilter(filtered ? null : waitingIds())}
+    />
+  );
+}
+
+export function AgendaTools({ events, ...filter }: AgendaToolsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const team = useTeam();
   const readOnly = useReadOnly(team);
-  const queue = useAnswerQueue((state) => state.entries);
-  const waitingAt = (now: number): TeamEvent[] =>
-    readOnly ? [] : events.filter((event) => needsAnswer(event, withQueue(event, queue).answers, now));
-  const count = useByClock((now) => waitingAt(now).length);
-  const toggle = (): void =>
-    onFilter(filtered ? null : new Set(waitingAt(serverNow()).map((event) => event.id)));
+  const open = useEventsWhile(events, takesAnswers) ?? [];
 
   return (
     <Row gap={0}>
       <Row grow wrap>
-        {events.length > 0 && !readOnly && (
-          <Chip
-            role="checkbox"
-            icon={count > 0 ? 'filter-variant' : 'check-all'}
-            label={count > 0 ? t('schedule.needAnswer', { count }) : t('schedule.allAnswered')}
-            chosen={filtered}
-            disabled={count === 0 && !filtered}
-            onPress={toggle}
-          />
-        )}
+        {events.length > 0 && !readOnly && <WaitingFilter events={open} {...filter} />}
         {ownMemberIds(team).length > 0 && (
           <Chip
             icon="plus"

@@ -2,7 +2,7 @@ import type { TeamEvent } from '@attendance/core/contract';
 import { weekdayOf } from '@attendance/core/rules';
 import { memo, type ReactNode } from 'react';
 import { useDateTexts } from '../../hooks/useDateTexts';
-import { useShownEvent } from '../../hooks/useShownEvent';
+import { type EventOutline, useEventOutline } from '../../hooks/useEventOutline';
 import { navigator } from '../../navigation/navigator';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/usePalette';
@@ -32,28 +32,30 @@ const useStyles = themedStyles((palette) => ({
   foot: { justifyContent: 'space-between', rowGap: 2 },
 }));
 
-const openEvent = ({ teamId, id }: TeamEvent): void => navigator.navigate('Event', { teamId, eventId: id });
+const openEvent = ({ teamId, id }: EventOutline): void =>
+  navigator.navigate('Event', { teamId, eventId: id });
 
-function Chevron(): ReactNode {
-  return <Glyph name="chevron-right" size={24} color={usePalette().outline} />;
-}
-const chevron = <Chevron />;
+const CardHead = memo(function CardHead({ event }: { event: EventOutline }): ReactNode {
+  const chevron = <Glyph name="chevron-right" size={24} color={usePalette().outline} />;
+  return (
+    <Tappable onPress={() => openEvent(event)}>
+      <EventFacts event={event} trailing={chevron} />
+    </Tappable>
+  );
+});
 
-export const NextEventCard = memo(function NextEventCard({ event: stored }: { event: TeamEvent }): ReactNode {
-  const event = useShownEvent(stored);
-  const { name } = useEventTexts(stored);
+export const NextEventCard = memo(function NextEventCard({ event }: { event: TeamEvent }): ReactNode {
+  const { name } = useEventTexts(event);
   return (
     <Panel>
-      <Tappable onPress={() => openEvent(stored)}>
-        <EventFacts event={stored} trailing={chevron} />
-      </Tappable>
+      <CardHead event={useEventOutline(event)} />
       <MyAnswers size="card" event={event} eventName={name} />
-      <CountLine worded counts={event.counts} />
+      <CountLine worded event={event} />
     </Panel>
   );
 });
 
-const RowHead = memo(function RowHead({ event }: { event: TeamEvent }): ReactNode {
+const RowHead = memo(function RowHead({ event }: { event: EventOutline }): ReactNode {
   const styles = useStyles();
   const dates = useDateTexts();
   const { firstDay, oneDay, year, days, times, fixture, name } = useEventTexts(event);
@@ -90,20 +92,20 @@ const RowHead = memo(function RowHead({ event }: { event: TeamEvent }): ReactNod
 });
 
 /** An event in a list, answered from the row itself. A tap redraws this row and no other. */
-export const EventRow = memo(function EventRow({ event: stored }: { event: TeamEvent }): ReactNode {
+export const EventRow = memo(function EventRow({ event }: { event: TeamEvent }): ReactNode {
   const styles = useStyles();
-  const event = useShownEvent(stored);
-  const { name } = useEventTexts(stored);
+  const outline = useEventOutline(event);
+  const { name } = useEventTexts(event);
   return (
     <Panel gap={8} style={styles.row}>
       <Row>
-        <RowHead event={stored} />
-        {!event.cancelled && <AllInButton event={event} eventName={name} />}
+        <RowHead event={outline} />
+        {!event.cancelled && event.answers.length > 1 && <AllInButton event={event} eventName={name} />}
       </Row>
       {!event.cancelled && <MyAnswers size="row" event={event} eventName={name} />}
       <Row wrap style={styles.foot}>
-        <DeadlineLine small event={stored} />
-        {!event.cancelled && <CountLine counts={event.counts} />}
+        <DeadlineLine small event={outline} />
+        {!event.cancelled && <CountLine event={event} />}
       </Row>
     </Panel>
   );

@@ -1,9 +1,9 @@
-import type { TeamEvent } from '@attendance/core/contract';
 import { daysBetween, wallClock } from '@attendance/core/rules';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDateTexts } from '../../hooks/useDateTexts';
+import type { EventOutline } from '../../hooks/useEventOutline';
 import { useTeam } from '../../hooks/useTeam';
 import { asSentenceStart } from '../../i18n/dateTexts';
 import { deviceTimeZone } from '../../platform/deviceLocale';
@@ -54,7 +54,7 @@ export const EventFacts = memo(function EventFacts({
   event,
   trailing,
 }: {
-  event: TeamEvent;
+  event: EventOutline;
   trailing?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();

@@ -1,14 +1,19 @@
 import type { EventDetail } from '@attendance/core/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { EventOutline } from '../../hooks/useEventOutline';
 import { GlyphDisc } from '../kit/Avatar';
 import { ListRow } from '../kit/ListRow';
 import { Panel } from '../kit/Panel';
 import { Tag } from '../kit/Tag';
 
 /** The event's cars and open duties in brief, each leading to its own screen. */
-export function EventLinks({ event }: { event: EventDetail }): ReactNode {
+export const EventLinks = memo(function EventLinks({
+  event,
+}: {
+  event: EventOutline<EventDetail>;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { cars, openDuties } = event;
@@ -38,4 +43,4 @@ export function EventLinks({ event }: { event: EventDetail }): ReactNode {
       />
     </Panel>
   );
-}
+});

@@ -1,8 +1,8 @@
-import type { TeamEvent } from '@attendance/core/contract';
 import { type Day, daysTouched, wallClock } from '@attendance/core/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateTexts } from '../../hooks/useDateTexts';
+import type { EventOutline } from '../../hooks/useEventOutline';
 import { useTeam } from '../../hooks/useTeam';
 import { needsYear } from '../../i18n/dateTexts';
 import { useToday } from '../../stores/clock';
@@ -31,7 +31,7 @@ export function useEventTexts({
   meetAt,
   opponent,
   homeAway,
-}: TeamEvent): EventTexts {
+}: EventOutline): EventTexts {
   const { t } = useTranslation();
   const dates = useDateTexts();
   const { timeZone } = useTeam();

@@ -1,8 +1,8 @@
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, takeToastAction, useToasts } from '../../stores/toasts';
+import { hideToast, takeToastAction, type Toast, useToasts } from '../../stores/toasts';
 import { BAND_HEIGHT, COLUMN_WIDTH, RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { GlyphButton } from '../kit/GlyphButton';
@@ -30,8 +30,31 @@ const useStyles = themedStyles((palette) => ({
   actionText: { textDecorationLine: 'underline' },
 }));
 
-export function ToastBar(): ReactNode {
+const ToastBody = memo(function ToastBody({ toast }: { toast: Toast }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row gap={0} style={[styles.toast, toast.failed && styles.failed]}>
+      <Row grow wrap gap={0}>
+        <Words look="detail" ink="onFill" style={styles.text}>
+          {toast.text}
+        </Words>
+        <Row gap={0}>
+          {toast.actions?.map(({ label }) => (
+            <Tappable key={label} style={styles.action} onPress={() => takeToastAction(label)}>
+              <Words look="label" ink="onFill" style={styles.actionText}>
+                {label}
+              </Words>
+            </Tappable>
+          ))}
+        </Row>
+      </Row>
+      <GlyphButton icon="close" ink="onFill" label={t('common.dismiss')} onPress={hideToast} />
+    </Row>
+  );
+});
+
+export function ToastBar(): ReactNode {
   const styles = useStyles();
   // Below the top band, whose back button must stay within reach.
   const top = useSafeAreaInsets().top + BAND_HEIGHT + 6;
@@ -50,25 +73,7 @@ export function ToastBar(): ReactNode {
 
   return (
     <View role="status" style={[styles.lane, { top }]}>
-      {toast && (
-        <Row gap={0} style={[styles.toast, toast.failed && styles.failed]}>
-          <Row grow wrap gap={0}>
-            <Words look="detail" ink="onFill" style={styles.text}>
-              {toast.text}
-            </Words>
-            <Row gap={0}>
-              {toast.actions?.map(({ label }) => (
-                <Tappable key={label} style={styles.action} onPress={() => takeToastAction(label)}>
-                  <Words look="label" ink="onFill" style={styles.actionText}>
-                    {label}
-                  </Words>
-                </Tappable>
-              ))}
-            </Row>
-          </Row>
-          <GlyphButton icon="close" ink="onFill" label={t('common.dismiss')} onPress={hideToast} />
-        </Row>
-      )}
+      {toast && <ToastBody toast={toast} />}
     </View>
   );
 }

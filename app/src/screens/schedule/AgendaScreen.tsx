@@ -16,11 +16,10 @@ import { BirthdayStrip } from '../../components/schedule/BirthdayStrip';
 import { EventRow, NextEventCard } from '../../components/schedule/EventCards';
 import { ReadOnlyBanner } from '../../components/schedule/ReadOnlyBanner';
 import { TeamBand } from '../../components/schedule/TeamBand';
+import { useEventsWhile } from '../../hooks/useEventsWhile';
 import { useTeam } from '../../hooks/useTeam';
 import { useWriteBlock } from '../../hooks/useWriteBlock';
 import { useUpcomingEvents } from '../../queries/events';
-import { useKeepReady } from '../../queries/keepReady';
-import { serverNow, useByClock } from '../../stores/clock';
 
 const renderRow = ({ item }: { item: TeamEvent }): ReactElement => <EventRow event={item} />;
 
@@ -33,13 +32,7 @@ const header = (
 );
 
 /** The cache may be days old, and events end while the screen is open. */
-function useNotOver(events: TeamEvent[] | undefined): TeamEvent[] | undefined {
-  const ended = useByClock((now) => events?.filter((event) => isOver(event, now)).length ?? 0);
-  return useMemo(
-    () => (ended > 0 ? events?.filter((event) => !isOver(event, serverNow())) : events),
-    [events, ended],
-  );
-}
+const isNotOver = (event: TeamEvent, now: number): boolean => !isOver(event, now);
 
 function NoEvents({ onAdd }: { onAdd(): void }): ReactNode {
   const { t } = useTranslation();
@@ -70,8 +63,7 @@ export function AgendaScreen(): ReactNode {
   const team = useTeam();
   const blockedBy = useWriteBlock(team);
   const query = useUpcomingEvents(team.id);
-  const events = useNotOver(dataOf(query));
-  useKeepReady(team, events, query.dataUpdatedAt);
+  const events = useEventsWhile(dataOf(query), isNotOver);
   // Fixed when it is switched on: a row that vanished on a tap would put the next one under the thumb.
   const [only, setOnly] = useState<Set<string> | null>(null);
 

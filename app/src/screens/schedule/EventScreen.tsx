@@ -1,6 +1,14 @@
 import type { EventDetail, TeamEvent } from '@attendance/core/contract';
 import { ANSWER_GROUPS, type AnswerGroup, groupOf } from '@attendance/core/rules';
-import { memo, type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountTiles } from '../../components/answers/Counts';
 import { MemberAnswerRow } from '../../components/answers/MemberAnswerRow';
@@ -16,10 +24,11 @@ import { CoachTools } from '../../components/schedule/CoachTools';
 import { EventFacts } from '../../components/schedule/EventFacts';
 import { EventLinks } from '../../components/schedule/EventLinks';
 import { useEventTexts } from '../../components/schedule/useEventTexts';
+import { useEventOutline } from '../../hooks/useEventOutline';
 import { useShownEvent } from '../../hooks/useShownEvent';
 import { useTeam } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
-import type { ShownAnswer } from '../../offline/shownAnswers';
+import type { ShownAnswer, ShownEvent } from '../../offline/shownAnswers';
 import { listedEvent, useEventDetail } from '../../queries/events';
 import { useMembers } from '../../queries/members';
 import { usePalette } from '../../theme/usePalette';
@@ -41,27 +50,41 @@ function GroupTitle({ group, count }: { group: AnswerGroup; count: number }): Re
   return <SectionTitle leading={icon} title={t(`answers.group.${group}`)} count={count} />;
 }
 
-const Summary = memo(function Summary({ event: stored }: { event: TeamEvent }): ReactNode {
-  const event = useShownEvent(stored);
-  const { name } = useEventTexts(stored);
+const Summary = memo(function Summary({ event }: { event: TeamEvent }): ReactNode {
+  const { name } = useEventTexts(event);
   return (
     <>
       <Panel>
-        <EventFacts event={stored} />
+        <EventFacts event={useEventOutline(event)} />
         <MyAnswers size="full" event={event} eventName={name} />
       </Panel>
-      <CountTiles counts={event.counts} />
+      <CountTiles event={event} />
     </>
   );
 });
 
+// Not a prop, so that what stands above the lists can change without redrawing them.
+const DetailContext = createContext<EventDetail | null>(null);
+
+function AboveLists({ event }: { event: EventDetail }): ReactNode {
+  return (
+    <Column>
+      <Summary event={event} />
+      {useTeam().isCoach && <CoachTools event={event} />}
+      <EventLinks event={useEventOutline(event)} />
+    </Column>
+  );
+}
+
+const aboveLists = (
+  <DetailContext.Consumer>{(event) => event && <AboveLists event={event} />}</DetailContext.Consumer>
+);
+
 const AnswerLists = memo(function AnswerLists({
-  event,
+  id,
+  type,
   answers,
-}: {
-  event: EventDetail;
-  answers: ShownAnswer[];
-}): ReactNode {
+}: Pick<ShownEvent, 'id' | 'type' | 'answers'>): ReactNode {
   const { t } = useTranslation();
   const team = useTeam();
   const { data: members } = useMembers(team.id);
@@ -71,25 +94,18 @@ const AnswerLists = memo(function AnswerLists({
       'group' in item ? (
         <GroupTitle {...item} />
       ) : (
-        <MemberAnswerRow eventId={event.id} answer={item} member={membersById.get(item.memberId)} />
+        <MemberAnswerRow eventId={id} answer={item} member={membersById.get(item.memberId)} />
       ),
-    [event.id, membersById],
-  );
-  const top = (
-    <Column>
-      <Summary event={event} />
-      {team.isCoach && <CoachTools event={event} />}
-      <EventLinks event={event} />
-    </Column>
+    [id, membersById],
   );
   return (
     <ListPage
-      title={t(`schedule.types.${event.type}`)}
+      title={t(`schedule.types.${type}`)}
       list={{
         data: inGroups(answers),
         keyExtractor: keyOf,
         renderItem: renderLine,
-        ListHeaderComponent: top,
+        ListHeaderComponent: aboveLists,
         gap: 6,
         initialNumToRender: 12,
       }}
@@ -99,7 +115,12 @@ const AnswerLists = memo(function AnswerLists({
 
 /** The lists follow a moment after the buttons and the counts, so a large team does not slow the tap. */
 function LoadedEvent({ event }: { event: EventDetail }): ReactNode {
-  return <AnswerLists event={event} answers={useDeferredValue(useShownEvent(event).answers)} />;
+  const answers = useDeferredValue(useShownEvent(event).answers);
+  return (
+    <DetailContext value={event}>
+      <AnswerLists id={event.id} type={event.type} answers={answers} />
+    </DetailContext>
+  );
 }
 
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {

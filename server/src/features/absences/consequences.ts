@@ -2,10 +2,10 @@ import {
   absenceCovers,
   type AbsencePeriod,
   type AnswerStatus,
-  closedReason,
   type Day,
   hasStarted,
   relationTo,
+  takesAnswers,
   yieldsToAbsence,
 } from '@attendance/core/rules';
 import { sql } from 'kysely';
@@ -138,10 +138,7 @@ export async function applyAbsenceChange(write: TeamWrite, change: MemberAbsence
 
   const lateNews = covered.filter(
     (event) =>
-      !covers(before, event) &&
-      !event.cancelled &&
-      !hasStarted(event, now) &&
-      closedReason(event, now, false) !== null,
+      !covers(before, event) && !event.cancelled && !hasStarted(event, now) && !takesAnswers(event, now),
   );
   if (lateNews.length > 0) await tellCoaches(write, memberId, lateNews);
 

@@ -1,5 +1,5 @@
 import type { Team } from '@attendance/core/contract';
-import { needsAnswer, ownMemberIds, subscriptionStatusAt, type TeamStanding } from '@attendance/core/rules';
+import { ownMemberIds, subscriptionStatusAt, takesAnswers, type TeamStanding } from '@attendance/core/rules';
 import { sql } from 'kysely';
 import { standingColumn, type TeamAccess } from '../../access/teamAccess';
 import type { Db } from '../../db/db';
@@ -48,8 +48,7 @@ async function countUnanswered(
   const memberIds = memberships.flatMap(({ standing }) => ownMemberIds(standing));
   const counts = new Map<string, number>();
   for (const event of await selectBlanks(db, { memberIds, now })) {
-    if (needsAnswer(event, [{ status: null }], now))
-      counts.set(event.teamId, (counts.get(event.teamId) ?? 0) + 1);
+    if (takesAnswers(event, now)) counts.set(event.teamId, (counts.get(event.teamId) ?? 0) + 1);
   }
   return counts;
 }
