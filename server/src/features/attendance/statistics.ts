@@ -14,19 +14,23 @@ const withRate = <T extends Tally>(tally: T): T & { rate: number | null } => ({
 
 /** An event belongs to the season in which it starts. Players who have left still count for their events. */
 export async function loadStats({ db, team, standing }: TeamAccess, season: Season): Promise<Stats> {
-  const ticks = db
+  const inSeason = db
     .selectFrom('events')
-    .innerJoin('attendance', 'attendance.eventId', 'events.id')
     .where('events.teamId', '=', team.id)
     .where('firstDay', '>=', season.startDate)
     .where('firstDay', '<=', season.endDate)
     .where('cancelled', '=', false);
-  const latestFirst = ticks
+  const latestFirst = inSeason
     .select(['events.id as eventId', 'title', 'startsAt'])
     .orderBy('startsAt', 'desc')
     .orderBy('events.id');
-  // A set that is read once, where a join would look the member up for every tick.
-  const isPlayer = sql`member_id in (select id from members where team_id = ${team.id} and role = 'player')`;
+  // These two tally without a join, for which the planner would sort every tick of the season.
+  const ticksInSeason = sql<boolean>`event_id = any(array(${inSeason.select('id')}))`;
+  const isPlayer = sql`member_id <> all(array(select id from members where team_id = ${team.id} and role = 'coach'))`;
+  const eventTally = sql<Tally>`(
+    select (count(*) filter (where present and ${isPlayer}))::int as present,
+      (count(*) filter (where ${isPlayer}))::int as ticked
+    from attendance where event_id = events.id having count(*) > 0)`;
   const ownIds = ownMemberIds(standing);
 
   const [members, memberTallies, events, ownTicks] = await Promise.all([
@@ -37,7 +41,9 @@ export async function loadStats({ db, team, standing }: TeamAccess, season: Seas
       .where('active', '=', true)
       .$narrowType<{ name: string }>()
       .execute(),
-    ticks
+    db
+      .selectFrom('attendance')
+      .where(ticksInSeason)
       .select([
         'memberId',
         sql<number>`(count(*) filter (where present))::int`.as('present'),
@@ -45,14 +51,12 @@ export async function loadStats({ db, team, standing }: TeamAccess, season: Seas
       ])
       .groupBy('memberId')
       .execute(),
+    latestFirst.crossJoinLateral(eventTally.as('tally')).select(['tally.present', 'tally.ticked']).execute(),
     latestFirst
-      .select([
-        sql<number>`(count(*) filter (where ${isPlayer} and present))::int`.as('present'),
-        sql<number>`(count(*) filter (where ${isPlayer}))::int`.as('ticked'),
-      ])
-      .groupBy('events.id')
+      .innerJoin('attendance', 'attendance.eventId', 'events.id')
+      .select(['memberId', 'present'])
+      .where(isAnyOf('memberId', ownIds))
       .execute(),
-    latestFirst.select(['memberId', 'present']).where(isAnyOf('memberId', ownIds)).execute(),
   ]);
 
   const tallyOf = new Map(memberTallies.map(({ memberId, ...tally }) => [memberId, tally]));
