@@ -21,8 +21,10 @@ type Sequence = GeneratedAlways<string>;
 export interface NoticeDetails {
   eventTitle?: string;
   startsAt?: Instant;
-  /** `event_changed`: the new place, when it changed. */
+  /** `event_changed`: these three, where they are news. */
   place?: string;
+  meetAt?: Instant;
+  endsAt?: Instant;
   /** How many events the notice is about, when more than the one it names. */
   eventCount?: number;
   /** `answer_changed`: the answer that stands now. */

@@ -1,9 +1,9 @@
 import type { NoticeKind } from '@attendance/core/contract';
-import { isOver } from '@attendance/core/rules';
+import { isOver, toMillis } from '@attendance/core/rules';
 import type { TeamWrite } from '../../access/teamAccess';
 import { familiesOf, loadTeamUsers } from '../../access/teamUsers';
 import { isAnyOf } from '../../db/expressions';
-import type { Instant } from '../../db/tables';
+import type { Instant, NoticeDetails } from '../../db/tables';
 import type { StoredEvent } from './eventStore';
 
 export interface EventChange {
@@ -18,6 +18,17 @@ function kindOfNews({ before, after }: EventChange, now: Instant): NoticeKind | 
   if (isOver(before, now) && isOver(after ?? before, now)) return null;
   if (after === null || after.cancelled) return before.cancelled ? null : 'event_cancelled';
   return NEWSWORTHY.some((field) => before[field] !== after[field]) ? 'event_changed' : null;
+}
+
+const lengthOf = (event: StoredEvent): number => toMillis(event.endsAt) - toMillis(event.startsAt);
+
+/** An end that only moved along with the start is no news. */
+function newsBesidesStart(before: StoredEvent, after: StoredEvent): NoticeDetails {
+  return {
+    place: after.place === before.place ? undefined : after.place,
+    meetAt: after.meetAt === before.meetAt ? undefined : (after.meetAt ?? after.startsAt),
+    endsAt: lengthOf(after) === lengthOf(before) ? undefined : after.endsAt,
+  };
 }
 
 /** Those who answered get one notice, however many events changed. It names the first that they answered. */
@@ -57,7 +68,7 @@ export async function tellThoseWhoAnswered(
     const first = news[index];
     if (!first) continue;
     const { kind, before, after } = first;
-    const { title, startsAt, place } = after ?? before;
+    const { title, startsAt } = after ?? before;
     push.send([reader], {
       kind,
       team,
@@ -68,7 +79,7 @@ export async function tellThoseWhoAnswered(
         eventTitle: title,
         startsAt,
         eventCount: news.length - index,
-        place: place === before.place ? undefined : place,
+        ...(after && newsBesidesStart(before, after)),
       },
     });
   }

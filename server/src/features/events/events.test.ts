@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { answer, berlin, makeEvent, withFamily, withTestServer } from '../../testing';
+import { answer, berlin, makeEvent, noticesOf, withFamily, withTestServer } from '../../testing';
 
 const server = withTestServer();
 const f = withFamily(server);
@@ -87,4 +87,18 @@ describe('the list', () => {
     expect(await faults('cursor=abc')).toEqual({ cursor: 'bad_cursor' });
     expect(await faults('limit=201')).toEqual({ limit: 'too_big:200' });
   });
+});
+
+test('a notice of a new time names the meeting time or the end, where that is what changed', async () => {
+  await answer(f.mother, f.match, f.kim, 'in');
+  const noticeAfter = async (patch) => {
+    await edit(f.match, patch);
+    return (await noticesOf(f.mother))[0].text;
+  };
+  expect(await noticeAfter({ meetAt: berlin('2027-05-15 09:15') })).toMatch(/10:00\)\. Meet: 09:15\.$/);
+  expect(await noticeAfter({ startsAt: berlin('2027-05-15 11:00') })).toMatch(/11:00\)\. Meet: 10:15\.$/);
+  expect(await noticeAfter({ meetAt: null })).toMatch(/11:00\)\. Meet: 11:00\.$/);
+  expect(await noticeAfter({ endsAt: berlin('2027-05-16 12:00') })).toMatch(
+    /11:00\)\. End: Sun,? 16 May.* 12:00\.$/,
+  );
 });

@@ -1,5 +1,5 @@
 import type { NoticeKind } from '@attendance/core/contract';
-import type { AnswerGroup, Language } from '@attendance/core/rules';
+import { type AnswerGroup, type Language, wallClock } from '@attendance/core/rules';
 import type { NoticeDetails } from '../../db/tables';
 
 export interface NoticeFacts {
@@ -17,11 +17,16 @@ interface Parts extends NoticeDetails {
   names: string;
   actor: string;
   answer: string;
+  /** A sentence each for a new meeting time and a new end, or nothing. */
+  times: string;
 }
+
+const OTHER_TIMES = ['meetAt', 'endsAt'] as const;
 
 interface Wording {
   locale: string;
   someone: string;
+  timeLabels: Record<(typeof OTHER_TIMES)[number], string>;
   answers: Record<AnswerGroup, string>;
   andMore(count: number): string;
   texts: Record<NoticeKind, (parts: Parts) => string>;
@@ -31,6 +36,7 @@ const WORDINGS: Record<Language, Wording> = {
   en: {
     locale: 'en-GB',
     someone: 'Someone',
+    timeLabels: { meetAt: 'Meet', endsAt: 'End' },
     answers: { in: 'In', unsure: 'Unsure', out: 'Out', none: 'No answer' },
     andMore: (count) => ` and ${count} later ${count === 1 ? 'event' : 'events'}`,
     texts: {
@@ -38,8 +44,10 @@ const WORDINGS: Record<Language, Wording> = {
       answer_changed: ({ actor, names, answer, event }) =>
         `${actor} changed the answer for ${names} to “${answer}”: ${event}.`,
       late_absence: ({ names, event }) => `New absence for ${names} after answers closed: ${event}.`,
-      event_changed: ({ event, place }) =>
-        place === undefined ? `New time: ${event}.` : `Changed: ${event}. Place: ${place || 'not set'}.`,
+      event_changed: ({ event, place, times }) =>
+        place === undefined
+          ? `New time: ${event}.${times}`
+          : `Changed: ${event}.${times} Place: ${place || 'not set'}.`,
       event_cancelled: ({ event }) => `Cancelled: ${event}.`,
       car_dissolved: ({ names, event }) => `The ride for ${names} is off: ${event}.`,
       member_linked: ({ actor, names, linkedAs }) =>
@@ -51,6 +59,7 @@ const WORDINGS: Record<Language, Wording> = {
   de: {
     locale: 'de-DE',
     someone: 'Jemand',
+    timeLabels: { meetAt: 'Treffen', endsAt: 'Ende' },
     answers: { in: 'Zusage', unsure: 'Unsicher', out: 'Absage', none: 'Keine Antwort' },
     andMore: (count) => (count === 1 ? ' und 1 weiterer Termin' : ` und ${count} weitere Termine`),
     texts: {
@@ -58,8 +67,10 @@ const WORDINGS: Record<Language, Wording> = {
       answer_changed: ({ actor, names, answer, event }) =>
         `${actor} hat die Antwort für ${names} auf „${answer}“ geändert: ${event}.`,
       late_absence: ({ names, event }) => `Neue Abwesenheit von ${names} nach Antwortschluss: ${event}.`,
-      event_changed: ({ event, place }) =>
-        place === undefined ? `Neue Zeit: ${event}.` : `Geändert: ${event}. Ort: ${place || 'offen'}.`,
+      event_changed: ({ event, place, times }) =>
+        place === undefined
+          ? `Neue Zeit: ${event}.${times}`
+          : `Geändert: ${event}.${times} Ort: ${place || 'offen'}.`,
       event_cancelled: ({ event }) => `Abgesagt: ${event}.`,
       car_dissolved: ({ names, event }) => `Die Mitfahrt für ${names} fällt aus: ${event}.`,
       member_linked: ({ actor, names, linkedAs }) =>
@@ -94,12 +105,19 @@ export function wordNotice(
   { kind, details, timeZone, memberNames, actorName }: NoticeFacts,
   language: Language,
 ): string {
-  const { locale, someone, answers, andMore, texts } = WORDINGS[language];
+  const { locale, someone, timeLabels, answers, andMore, texts } = WORDINGS[language];
   const { start, list } = formatsFor(locale, timeZone);
   const { eventTitle = '', startsAt, eventCount = 1, status } = details;
   const when = startsAt === undefined ? '' : start.format(new Date(startsAt));
+  const times = OTHER_TIMES.map((field) => {
+    const instant = details[field];
+    if (instant === undefined || startsAt === undefined) return '';
+    const { day, time } = wallClock(instant, timeZone);
+    return ` ${timeLabels[field]}: ${day === wallClock(startsAt, timeZone).day ? time : start.format(new Date(instant))}.`;
+  });
   return texts[kind]({
     ...details,
+    times: times.join(''),
     event: `${eventTitle} (${when})${eventCount > 1 ? andMore(eventCount - 1) : ''}`,
     names: list.format(memberNames.map((name) => name ?? someone)),
     actor: actorName ?? someone,
