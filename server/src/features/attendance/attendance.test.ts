@@ -118,7 +118,7 @@ test('my own view lists the last ten ticked events of my people only, latest fir
     ids.unshift(event.id);
   }
   const { recent } = await stats();
-  expect(recent.map(({ memberId }) => memberId).sort()).toEqual([...parent.childIds].sort());
+  expect(recent.map(({ memberId }) => memberId)).toEqual(parent.childIds);
   expect(recent.find(({ memberId }) => memberId === ada).events).toMatchObject(
     ids.slice(0, 10).map((eventId, index) => ({ eventId, present: index === 0 })),
   );

@@ -60,19 +60,22 @@ export async function loadStats({ db, team, standing }: TeamAccess, season: Seas
   ]);
 
   const tallyOf = new Map(memberTallies.map(({ memberId, ...tally }) => [memberId, tally]));
+  members.sort(byName);
   return {
     season,
     rate: attendanceRate(sumTallies(events)),
-    members: members
-      .sort(byName)
-      .map(({ id, name }) => withRate({ memberId: id, name, ...(tallyOf.get(id) ?? NOTHING_TICKED) })),
+    members: members.map(({ id, name }) =>
+      withRate({ memberId: id, name, ...(tallyOf.get(id) ?? NOTHING_TICKED) }),
+    ),
     events: events.map(withRate),
-    recent: ownIds.map((memberId) => ({
-      memberId,
-      events: ownTicks
-        .filter((tick) => tick.memberId === memberId)
-        .slice(0, RECENT_EVENTS)
-        .map(({ eventId, title, startsAt, present }) => ({ eventId, title, startsAt, present })),
-    })),
+    recent: members
+      .filter(({ id }) => ownIds.includes(id))
+      .map(({ id: memberId }) => ({
+        memberId,
+        events: ownTicks
+          .filter((tick) => tick.memberId === memberId)
+          .slice(0, RECENT_EVENTS)
+          .map(({ eventId, title, startsAt, present }) => ({ eventId, title, startsAt, present })),
+      })),
   };
 }
