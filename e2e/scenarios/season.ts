@@ -43,6 +43,20 @@ export const scenarios = [
     },
   ),
 
+  scenario('to a parent in two teams, a notice names its team', async ({ ui, world }) => {
+    const { team } = await world.team();
+    const other = await world.team('Tigers', 'Tom Trainer');
+    const parent = await world.parent(team);
+    await world.addChildren(parent, other.team, ['Lou']);
+    const event = await world.event(other.coach, other.team);
+    await enterTeam(ui, parent, team);
+    await other.coach.call('POST', `/events/${event.id}/remind`);
+    await ui.openNotice('Tigers: Please answer for Lou');
+    await ui.see('No open duties');
+    await ui.launch('/app/notices');
+    await ui.see('Tigers: Please answer for Lou');
+  }),
+
   scenario(
     'acceptance 9: a fourth rider is refused three seats, and No ride yet follows',
     async ({ ui, world }) => {

@@ -1,4 +1,4 @@
-import type { Notice } from '@attendance/core/contract';
+import type { Notice, Team } from '@attendance/core/contract';
 import { InfiniteQueryObserver, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { fetchNotices, markNoticesRead } from '../api/notices';
 import { pagesQuery } from './paging';
@@ -16,6 +16,12 @@ export function watchNotices(listener: (notices: Notice[]) => void): () => void 
     // The device's copy is restored with no time.
     if (data && dataUpdatedAt > 0) listener(data);
   });
+}
+
+/** To someone in several teams, "Cancelled: Training" must also say whose. */
+export function noticeText({ teamId, text }: Notice, teams: Team[] = []): string {
+  const team = teams.length > 1 && teams.find(({ id }) => id === teamId);
+  return team ? `${team.name}: ${text}` : text;
 }
 
 export function refreshNotices(): Promise<void> {

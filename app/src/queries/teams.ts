@@ -37,6 +37,10 @@ export function useTeamById(teamId: string | null): UseQueryResult<Team | null> 
   });
 }
 
+export function knownTeams(): Team[] | undefined {
+  return queryClient.getQueryData(teamsQuery.queryKey);
+}
+
 export function refreshTeams(): Promise<void> {
   return refresh(teamsQuery.queryKey);
 }

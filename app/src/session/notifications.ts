@@ -6,7 +6,8 @@ import { navigator } from '../navigation/navigator';
 import { inTurn } from '../offline/inTurn';
 import { devicePushToken, openNoticeDisplay } from '../platform/notifications';
 import type { NoticeTarget } from '../platform/types';
-import { watchNotices } from '../queries/notices';
+import { noticeText, watchNotices } from '../queries/notices';
+import { knownTeams } from '../queries/teams';
 import { serverNow } from '../stores/clock';
 import { closeAllSheets } from '../stores/sheets';
 
@@ -46,7 +47,8 @@ export function startNoticeAlerts(): () => void {
       ({ id, read, createdAt }) =>
         !before.has(id) && !read && serverNow() - toMillis(createdAt) < NEWS_FOR_MS,
     );
-    for (const notice of news.reverse()) void takeTurn(() => display.show(notice));
+    for (const notice of news.reverse())
+      void takeTurn(() => display.show({ ...notice, text: noticeText(notice, knownTeams()) }));
   }
 
   const stopWatching = watchNotices(showNews);

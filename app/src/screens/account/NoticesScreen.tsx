@@ -10,11 +10,13 @@ import { Tag } from '../../components/kit/Tag';
 import { useDateTexts } from '../../hooks/useDateTexts';
 import { asSentenceStart } from '../../i18n/dateTexts';
 import { deviceTimeZone } from '../../platform/deviceLocale';
-import { readNotices, useNotices } from '../../queries/notices';
+import { noticeText, readNotices, useNotices } from '../../queries/notices';
 import { pagedList } from '../../queries/paging';
+import { useTeams } from '../../queries/teams';
 import { useToday } from '../../stores/clock';
 
-function NoticeRow({ notice: { text, createdAt, read, teamId, eventId } }: { notice: Notice }): ReactNode {
+function NoticeRow({ notice }: { notice: Notice }): ReactNode {
+  const { createdAt, read, teamId, eventId } = notice;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateTexts();
@@ -22,7 +24,7 @@ function NoticeRow({ notice: { text, createdAt, read, teamId, eventId } }: { not
   return (
     <PanelRow
       plain
-      title={text}
+      title={noticeText(notice, useTeams().data)}
       subline={asSentenceStart(dates.nearMoment(createdAt, zone, useToday(zone)))}
       tags={!read && <Tag text={t('notices.new')} />}
       onPress={eventId ? () => navigation.navigate('Event', { teamId, eventId }) : undefined}
