@@ -10,6 +10,3 @@ export const COLUMN_WIDTH = 560;
 
 /** The top band, without the status bar. */
 export const BAND_HEIGHT = 64;
-
-/** How far large text may grow in the top band, which has little room between its buttons. */
-export const BAND_TEXT_SCALE = 1.2;

@@ -2,9 +2,9 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { LinearGradient } from 'expo-linear-gradient';
 import { Children, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAND_HEIGHT, BAND_TEXT_SCALE, TOUCH_SIZE } from '../../theme/metrics';
+import { BAND_HEIGHT, TOUCH_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { GlyphButton } from './GlyphButton';
 import { Row } from './Layout';
@@ -49,17 +49,17 @@ export function TopBand({ title, children }: { title: string; children: ReactNod
   const slot = { width: Math.max(1, Children.toArray(children).length) * TOUCH_SIZE, height: TOUCH_SIZE };
   return (
     <Band>
-      <View style={slot}>
+      <Row style={slot}>
         <BackButton />
-      </View>
+      </Row>
       <Words
         role="heading"
         look="title"
         ink="onFill"
         centered
         numberOfLines={2}
-        maxFontSizeMultiplier={BAND_TEXT_SCALE}
-        adjustsFontSizeToFit
+        // As in the platforms' own title bars: there is no room to grow between the buttons.
+        allowFontScaling={false}
         style={styles.title}
       >
         {title}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTeam } from '../../hooks/useTeam';
 import { useNotices } from '../../queries/notices';
-import { BAND_TEXT_SCALE, RADIUS } from '../../theme/metrics';
+import { RADIUS } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/usePalette';
 import { Avatar } from '../kit/Avatar';
 import { Glyph } from '../kit/Glyph';
@@ -57,7 +57,7 @@ export function TeamBand(): ReactNode {
         style={useStyles().switcher}
       >
         <Avatar name={name} url={logoUrl} />
-        <Words look="title" ink="onFill" numberOfLines={1} maxFontSizeMultiplier={BAND_TEXT_SCALE}>
+        <Words look="title" ink="onFill" numberOfLines={1} allowFontScaling={false}>
           {name}
         </Words>
         <Glyph name="chevron-down" size={24} color={usePalette().onFill} />

@@ -3,8 +3,6 @@ import { bothLanguages } from '../bothLanguages';
 export const settings = bothLanguages(
   {
     title: 'Team settings',
-    coachesOnlyTitle: 'For coaches',
-    coachesOnly: 'Only coaches can change the team’s settings.',
     details: 'Name, logo and time zone',
     offsets: 'Deadline and reminder',
     offsetsSummary: 'Deadline {{deadline}} h before the start, reminder {{reminder}} h before that',
@@ -33,8 +31,6 @@ export const settings = bothLanguages(
   },
   {
     title: 'Team-Einstellungen',
-    coachesOnlyTitle: 'Für das Trainerteam',
-    coachesOnly: 'Nur das Trainerteam kann die Einstellungen des Teams ändern.',
     details: 'Name, Logo und Zeitzone',
     offsets: 'Frist und Erinnerung',
     offsetsSummary: 'Frist {{deadline}} Std. vor Beginn, Erinnerung {{reminder}} Std. davor',

@@ -2,10 +2,10 @@ import type { Team } from '@attendance/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteTeam } from '../../api/teams';
+import { CoachesOnly } from '../../components/eventPages/CoachesOnly';
 import { ActionButton } from '../../components/kit/ActionButton';
 import { askToConfirm } from '../../components/kit/ask';
 import { Avatar } from '../../components/kit/Avatar';
-import { EmptyState } from '../../components/kit/EmptyState';
 import { PanelRow } from '../../components/kit/ListRow';
 import { Loaded } from '../../components/kit/Loaded';
 import { Page } from '../../components/kit/Page';
@@ -53,47 +53,44 @@ export function TeamSettingsScreen({ navigation }: ScreenProps<'TeamSettings'>):
   const team = useTeam();
   const seasons = useSeasons(team.id);
 
-  if (!team.isCoach) {
-    return (
-      <Page title={t('settings.title')}>
-        <EmptyState icon="whistle" title={t('settings.coachesOnlyTitle')} text={t('settings.coachesOnly')} />
-      </Page>
-    );
-  }
   return (
-    <Page title={t('settings.title')}>
-      <PanelRow
-        leading={<Avatar name={team.name} url={team.logoUrl} size={48} />}
-        title={t('settings.details')}
-        subline={[team.name, team.sport, team.timeZone].join(' · ')}
-        onPress={() =>
-          openSheet(t('settings.details'), (close) => <TeamDetailsForm team={team} close={close} />)
-        }
-      />
-      <PanelRow
-        icon="bell-ring-outline"
-        title={t('settings.offsets')}
-        subline={t('settings.offsetsSummary', {
-          deadline: team.defaultDeadlineHours,
-          reminder: team.reminderHours,
-        })}
-        onPress={() => openSheet(t('settings.offsets'), (close) => <OffsetsForm team={team} close={close} />)}
-      />
-      <PanelRow
-        icon="shield-account-outline"
-        title={t('settings.roles')}
-        subline={t('settings.rolesHint')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Squad' })}
-      />
-      <PanelRow
-        icon="star-circle-outline"
-        title={t('subscription.title')}
-        tags={<SubscriptionTag team={team} />}
-        onPress={() => navigation.navigate('Subscription')}
-      />
-      <SectionTitle title={t('settings.seasons')} />
-      <Loaded query={seasons}>{(list) => <SeasonList team={team} seasons={list} />}</Loaded>
-      <DeleteTeamButton team={team} />
-    </Page>
+    <CoachesOnly title={t('settings.title')}>
+      <Page title={t('settings.title')}>
+        <PanelRow
+          leading={<Avatar name={team.name} url={team.logoUrl} size={48} />}
+          title={t('settings.details')}
+          subline={[team.name, team.sport, team.timeZone].join(' · ')}
+          onPress={() =>
+            openSheet(t('settings.details'), (close) => <TeamDetailsForm team={team} close={close} />)
+          }
+        />
+        <PanelRow
+          icon="bell-ring-outline"
+          title={t('settings.offsets')}
+          subline={t('settings.offsetsSummary', {
+            deadline: team.defaultDeadlineHours,
+            reminder: team.reminderHours,
+          })}
+          onPress={() =>
+            openSheet(t('settings.offsets'), (close) => <OffsetsForm team={team} close={close} />)
+          }
+        />
+        <PanelRow
+          icon="shield-account-outline"
+          title={t('settings.roles')}
+          subline={t('settings.rolesHint')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Squad' })}
+        />
+        <PanelRow
+          icon="star-circle-outline"
+          title={t('subscription.title')}
+          tags={<SubscriptionTag team={team} />}
+          onPress={() => navigation.navigate('Subscription')}
+        />
+        <SectionTitle title={t('settings.seasons')} />
+        <Loaded query={seasons}>{(list) => <SeasonList team={team} seasons={list} />}</Loaded>
+        <DeleteTeamButton team={team} />
+      </Page>
+    </CoachesOnly>
   );
 }
