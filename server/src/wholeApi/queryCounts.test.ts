@@ -17,6 +17,7 @@ test('no route makes more queries for a team with more members and events', asyn
         expect(verdictOf(await callRoute(people.coach, route, route.sample(ids)))).toBe('ok');
       counts.push(await countQueries(call));
     }
+    expect.soft(counts[0], route.name).toBeGreaterThan(0);
     expect.soft(counts[1], route.name).toBe(counts[0]);
     if (route.method !== 'GET') await snapshot.restore();
   }
