@@ -29,3 +29,24 @@ test('the mail switch and the data location show only where the server has them'
   await ui.seeControl('Reminders and notices by e-mail', { checked: false });
   expect((await person.call<User>('GET', '/me')).mailNotices).toBe(false);
 });
+
+test('a deleted account’s address is not offered at sign-in, also when the socket tells of it first', async ({
+  page,
+  ui,
+  world,
+}) => {
+  await ui.launch('/app/me');
+  await enterCode(ui, (await world.person('Paul Player')).email);
+  await ui.tap('Delete account');
+  await page.route('**/me', async (route) => {
+    const response = await route.fetch();
+    if (route.request().method() === 'DELETE') await ui.seeControl('Send code');
+    await route.fulfill({ response });
+  });
+  await Promise.all([
+    page.waitForResponse((response) => response.request().method() === 'DELETE'),
+    ui.tap('Delete for good'),
+  ]);
+  await ui.seeNo('Your session has ended');
+  await ui.seeValue('E-mail address', '');
+});
