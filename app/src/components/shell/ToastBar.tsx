@@ -2,7 +2,7 @@ import { memo, type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, takeToastAction, type Toast, useToasts } from '../../stores/toasts';
+import { expireToast, hideToast, takeToastAction, type Toast, useToasts } from '../../stores/toasts';
 import { BAND_HEIGHT, COLUMN_WIDTH, RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/usePalette';
 import { GlyphButton } from '../kit/GlyphButton';
@@ -65,7 +65,7 @@ export function ToastBar(): ReactNode {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(
-      hideToast,
+      () => expireToast(toast),
       toast.actions || toast.failed ? SHOWN_MS.other : SHOWN_MS.confirmation,
     );
     return () => clearTimeout(timer);
