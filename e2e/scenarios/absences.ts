@@ -115,6 +115,22 @@ export const scenarios = [
     await standing('auto', 'none', 'out');
   }),
 
+  scenario('adding a note leaves alone the days that someone else changed meanwhile', async (stage) => {
+    const { ui, world } = stage;
+    const { team, coach, player, absent, standing } = await week(stage);
+    const { id } = await absent(3, 7);
+    await enterTeam(ui, player, team);
+    await ui.tap('Absences');
+    await ui.tap(/^Edit: Paul Player/);
+    await ui.type('Note (optional)', 'At the seaside');
+    await coach.call('PATCH', `/absences/${id}`, { to: world.day(4) });
+    await ui.tap('Save');
+    await ui.see('Absence saved');
+    await standing('auto', 'none', 'none');
+    const { items } = await player.call<List<Absence>>('GET', `/teams/${team.id}/absences`);
+    assert.equal(items[0].note, 'At the seaside');
+  }),
+
   ...[
     ['Yes, set to Out', 'auto'],
     ['No, keep them', 'in'],

@@ -3,15 +3,25 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import { refusalOf } from '../api/failure';
+import { rememberOpIds, type WithOpId } from '../api/opIds';
 import { describeFailure, describeFault } from '../i18n/failures';
 import { refresh } from '../queries/queryClient';
+import { changesBetween } from './changesBetween';
+
+export interface Submission<Values, Input> {
+  values: Values;
+  /** For an edit, which must leave alone what someone else changed while the form was open. */
+  changes: Partial<Input>;
+  /** For a request that creates something. */
+  withOpId: WithOpId;
+}
 
 interface FormSetup<Values, Input, Result> {
   defaultValues: Values;
   /** Turns what was typed into the request, with `checkInput` and the contract's schema. */
   check(values: Values): Checked<Input>;
   /** Resolves with null when the user backed out of a question, which leaves the form as it is. */
-  save(input: Input, values: Values): Promise<Result | null>;
+  save(input: Input, submission: Submission<Values, Input>): Promise<Result | null>;
   onSaved?(result: Result): void;
   /** The form's field for a field of the request, where their names differ. */
   fieldNames?: Record<string, keyof Values & string>;
@@ -36,13 +46,22 @@ export interface CheckedForm<Values> {
 }
 
 /** A form that is checked by the server's own schema, and shows the server's faults beside the same fields. */
-export function useCheckedForm<Values extends object, Input, Result>(
+export function useCheckedForm<Values extends object, Input extends object, Result>(
   setup: FormSetup<Values, Input, Result>,
 ): CheckedForm<Values> {
   const [defaultValues] = useState(setup.defaultValues);
+  const [withOpId] = useState(rememberOpIds);
   const [faults, setFaults] = useState<FieldFaults>({});
   const [failure, setFailure] = useState<string | null>(null);
   const saved = useRef(false);
+  const tried = useRef<Input[]>([]);
+
+  // A try that seemed to fail may have been stored, so a field that was put back since counts as changed.
+  const changesIn = (input: Input): Partial<Input> =>
+    [setup.check(defaultValues).value, ...tried.current].reduce<Partial<Input>>(
+      (changes, before) => ({ ...changes, ...changesBetween(before, input) }),
+      {},
+    );
 
   const showFaults = (found: FieldFaults): void => {
     const named = Object.entries(found).map(
@@ -60,7 +79,9 @@ export function useCheckedForm<Values extends object, Input, Result>(
       if (checked.faults) return showFaults(checked.faults);
       setFailure(null);
       try {
-        const result = await setup.save(checked.value, values);
+        const changes = changesIn(checked.value);
+        tried.current.push(checked.value);
+        const result = await setup.save(checked.value, { values, changes, withOpId });
         if (result === null) return;
         saved.current = true;
         void refresh();

@@ -1,7 +1,7 @@
 import type { Answer, Team, TeamEvent } from '@attendance/core/contract';
 import { type AnswerStatus, dayIn, relationTo } from '@attendance/core/rules';
-import { getRandomValues } from 'expo-crypto';
 import { t } from 'i18next';
+import { newOpId } from '../api/opIds';
 import { showToast } from '../stores/toasts';
 import { useAnswerQueue } from './userQueue';
 
@@ -11,10 +11,6 @@ export interface AnswerSpot {
   event: TeamEvent;
   answer: Answer;
 }
-
-// `randomUUID` needs a secure origin, which a home network is not.
-const newOpId = (): string =>
-  Array.from(getRandomValues(new Uint32Array(4)), (part) => part.toString(36)).join('-');
 
 export const nameOf = (answer: Answer): string => answer.memberName ?? t('common.formerMember');
 

@@ -4,7 +4,17 @@ import { shiftDay } from '../rules/calendar';
 import { ABSENCE_KINDS, ANSWER_STATUSES, RELATIONS } from '../rules/vocabulary';
 import { eventShape } from './events';
 import type { FieldFaults } from './faults';
-import { crossCheck, cursorField, day, dayField, id, idField, noteField, weekdaysField } from './fields';
+import {
+  crossCheck,
+  cursorField,
+  day,
+  dayField,
+  id,
+  idField,
+  noteField,
+  opIdField,
+  weekdaysField,
+} from './fields';
 
 export const absenceShape = z.object({
   id,
@@ -39,7 +49,9 @@ const absenceFields = z.object({
   replaceAnswers: z.boolean().optional().describe('Withdraws the In and Unsure answers that would stand'),
 });
 
-export const absenceInput = absenceFields.superRefine(crossCheck(absencePeriodFaults));
+export const absenceInput = absenceFields
+  .extend({ opId: opIdField })
+  .superRefine(crossCheck(absencePeriodFaults));
 export type AbsenceInput = z.infer<typeof absenceInput>;
 
 export const absencePatch = absenceFields.partial();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { ABSENCE_KINDS, ANSWER_SOURCES, ANSWER_STATUSES } from '../rules/vocabulary';
-import { day, id, instant, nullableLineField, queryInt, requiredLineField } from './fields';
+import { day, id, instant, nullableLineField, opIdField, queryInt } from './fields';
 
 const LARGEST_VERSION = 2 ** 31 - 1;
 
@@ -23,17 +23,15 @@ export const answerShape = z.object({
 });
 export type Answer = z.infer<typeof answerShape>;
 
-const opIdField = requiredLineField(LIMITS.name);
-
 export const answerInput = z.object({
   status: z.enum(ANSWER_STATUSES),
   reason: nullableLineField(LIMITS.reason).optional(),
-  opId: opIdField.optional(),
+  opId: opIdField,
   baseVersion: z.int().min(0).max(LARGEST_VERSION).optional(),
 });
 export type AnswerInput = z.infer<typeof answerInput>;
 
 export const withdrawalQuery = z.object({
-  opId: opIdField.optional(),
+  opId: opIdField,
   baseVersion: queryInt(0, LARGEST_VERSION).optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, idField, nameField } from './fields';
+import { id, idField, nameField, opIdField } from './fields';
 
 export const dutyShape = z.object({
   id,
@@ -11,8 +11,10 @@ export const dutyShape = z.object({
 });
 export type Duty = z.infer<typeof dutyShape>;
 
-export const dutyInput = z.object({ title: nameField, assigneeMemberId: idField.nullable().optional() });
+const dutyFields = z.object({ title: nameField, assigneeMemberId: idField.nullable().optional() });
+
+export const dutyInput = dutyFields.extend({ opId: opIdField });
 export type DutyInput = z.infer<typeof dutyInput>;
 
-export const dutyPatch = dutyInput.extend({ done: z.boolean() }).partial();
+export const dutyPatch = dutyFields.extend({ done: z.boolean() }).partial();
 export type DutyPatch = z.infer<typeof dutyPatch>;

@@ -17,6 +17,7 @@ import {
   lineField,
   nameField,
   nullableLineField,
+  opIdField,
   queryInt,
   timeField,
   weekdaysField,
@@ -85,7 +86,7 @@ const eventFields = z.object({
   deadlineAt: instantField.nullable().optional().describe("Left out: the team's default. Null: no deadline."),
 });
 
-export const eventInput = eventFields.superRefine(crossCheck(eventTimeFaults));
+export const eventInput = eventFields.extend({ opId: opIdField }).superRefine(crossCheck(eventTimeFaults));
 export type EventInput = z.infer<typeof eventInput>;
 
 export const eventPatch = eventFields
@@ -134,6 +135,7 @@ export const seriesInput = z
       .nullable()
       .optional()
       .describe("Left out: the team's default. Null: no deadline."),
+    opId: opIdField,
   })
   .superRefine(crossCheck(seriesFaults));
 export type SeriesInput = z.infer<typeof seriesInput>;

@@ -43,6 +43,9 @@ export const noteField = blankAsNull(tidyText(LIMITS.note, (text) => text.replac
 
 export const nameField = requiredLineField(LIMITS.name);
 
+/** Lets the server tell a repeated request from a new one. */
+export const opIdField = requiredLineField(LIMITS.name).optional();
+
 export const idField = z
   .string()
   .trim()

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { MEMBER_ROLES } from '../rules/vocabulary';
-import { day, dayField, id, instant, nameField } from './fields';
+import { day, dayField, id, instant, nameField, opIdField } from './fields';
 
 export const memberShape = z.object({
   id,
@@ -18,6 +18,9 @@ export type Member = z.infer<typeof memberShape>;
 
 export const personInput = z.object({ name: nameField, birthday: dayField });
 export type PersonInput = z.infer<typeof personInput>;
+
+export const rosterEntryInput = personInput.extend({ opId: opIdField });
+export type RosterEntryInput = z.infer<typeof rosterEntryInput>;
 
 export const memberPatch = z.object({ role: z.enum(MEMBER_ROLES) });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { SUBSCRIPTION_STATUSES } from '../rules/vocabulary';
-import { hoursField, id, instant, nameField, requiredLineField, timeZoneField } from './fields';
+import { hoursField, id, instant, nameField, opIdField, requiredLineField, timeZoneField } from './fields';
 
 export const teamShape = z.object({
   id,
@@ -26,14 +26,16 @@ export const teamShape = z.object({
 });
 export type Team = z.infer<typeof teamShape>;
 
-export const teamInput = z.object({
+const teamFields = z.object({
   name: requiredLineField(LIMITS.teamName),
   sport: nameField,
   timeZone: timeZoneField,
 });
+
+export const teamInput = teamFields.extend({ opId: opIdField });
 export type TeamInput = z.infer<typeof teamInput>;
 
-export const teamPatch = teamInput
+export const teamPatch = teamFields
   .extend({ defaultDeadlineHours: hoursField, reminderHours: hoursField })
   .partial();
 export type TeamPatch = z.infer<typeof teamPatch>;

@@ -8,6 +8,7 @@ import {
 import { type AbsenceKind, type AbsencePeriod, type Day } from '@attendance/core/rules';
 import { t } from 'i18next';
 import { createAbsence } from '../../api/absences';
+import type { WithOpId } from '../../api/opIds';
 import { describeFailure } from '../../i18n/failures';
 import type { TeamPerson } from '../../queries/myPeople';
 
@@ -65,13 +66,17 @@ export interface FamilyOutcome {
 }
 
 /** One absence for each person. A refusal for one does not hold back the others. */
-export async function addForEach(people: TeamPerson[], input: AbsenceInput): Promise<FamilyOutcome> {
+export async function addForEach(
+  people: TeamPerson[],
+  { replaceAnswers, ...absence }: AbsenceInput,
+  withOpId: WithOpId,
+): Promise<FamilyOutcome> {
   const saved: string[] = [];
   const unsavedIds: string[] = [];
   const refusals: string[] = [];
   for (const { team, member } of people) {
     try {
-      await createAbsence(team.id, { ...input, memberId: member.id });
+      await createAbsence(team.id, { ...withOpId({ ...absence, memberId: member.id }), replaceAnswers });
       saved.push(member.name);
     } catch (error) {
       unsavedIds.push(member.id);

@@ -30,8 +30,8 @@ export function useProfileForm(onSaved?: () => void): CheckedForm<ProfileValues>
     fieldNames: { file: 'photo' },
     check: (values) => checkInput(profileInput, values),
     // The profile goes first, so that no photo is stored of someone who is too young for an account.
-    save: async (profile, { photo }) => {
-      const user = await updateMe(profile);
+    save: async (_, { values: { photo }, changes }) => {
+      const user = await updateMe(changes);
       return photo ? uploadMyPhoto(photo) : user;
     },
     onSaved: (user) => {

@@ -1,4 +1,4 @@
-import { checkInput, type Duty, dutyInput, type DutyInput, type Team } from '@attendance/core/contract';
+import { checkInput, type Duty, dutyInput, type Team } from '@attendance/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createDuty, deleteDuty, updateDuty } from '../../api/duties';
@@ -25,14 +25,6 @@ interface DutyFormProps {
   onDone(): void;
 }
 
-/** Renaming leaves the holder alone, who may have taken the duty while the form was open. */
-function saveChanges(duty: Duty, { title, assigneeMemberId }: DutyInput): Promise<Duty> {
-  return updateDuty(
-    duty.id,
-    assigneeMemberId === duty.assigneeMemberId ? { title } : { title, assigneeMemberId },
-  );
-}
-
 export function DutyForm({ team, eventId, duty, people, onDone }: DutyFormProps): ReactNode {
   const { t } = useTranslation();
   const blockedBy = useWriteBlock(team);
@@ -40,7 +32,8 @@ export function DutyForm({ team, eventId, duty, people, onDone }: DutyFormProps)
   const form = useCheckedForm({
     defaultValues: { title: duty?.title ?? '', assigneeMemberId: duty?.assigneeMemberId ?? null },
     check: (values) => checkInput(dutyInput, values),
-    save: (input) => (duty ? saveChanges(duty, input) : createDuty(eventId, input)),
+    save: (input, { changes, withOpId }) =>
+      duty ? updateDuty(duty.id, changes) : createDuty(eventId, withOpId(input)),
     onSaved: onDone,
   });
 

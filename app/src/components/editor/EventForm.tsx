@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createEvent } from '../../api/events';
 import { FormPage } from '../../forms/FormPage';
-import { useCheckedForm } from '../../forms/useCheckedForm';
+import { type Submission, useCheckedForm } from '../../forms/useCheckedForm';
 import { useTeam } from '../../hooks/useTeam';
 import { useWriteBlock } from '../../hooks/useWriteBlock';
 import { useByClock } from '../../stores/clock';
@@ -36,13 +36,16 @@ export function EventForm({ title, draft, event, children }: EventFormProps): Re
   const now = useByClock((millis) => Math.ceil(millis / MINUTE_MS) * MINUTE_MS);
   const context = { team, now, original: event && original };
 
-  const save = async (request: DraftRequest, values: EventDraft): Promise<Toast | null> => {
-    if ('series' in request) return saveSeries(team.id, request.series);
+  const save = async (
+    request: DraftRequest,
+    { values, withOpId }: Submission<EventDraft, DraftRequest>,
+  ): Promise<Toast | null> => {
+    if ('series' in request) return saveSeries(team.id, withOpId(request.series));
     if (event) {
       const patch = changedFields(request.event, { team, now, original });
       return saveChanges(event, patch, values.startDay !== original.startDay);
     }
-    await createEvent(team.id, request.event);
+    await createEvent(team.id, withOpId(request.event));
     return { text: t('editor.created', { count: 1 }) };
   };
   const form = useCheckedForm({

@@ -19,6 +19,7 @@ import {
   toMillis,
   weekdayOf,
 } from '@attendance/core/rules';
+import { changesBetween } from '../../forms/changesBetween';
 import { deadlineChoice, type EditorContext } from './draftDeadline';
 import { type EventDraft, instantOf } from './eventDraft';
 
@@ -128,15 +129,9 @@ export function checkDraft(draft: EventDraft, context: EditorContext): Checked<D
  * or deadline that merely moved along with the start is left for the server to move.
  */
 export function changedFields(after: EventInput, context: Required<EditorContext>): EventPatch {
-  const before = checkEvent(context.original, context).value;
-  if (!before) return after;
-  const compared = (event: EventInput, field: keyof EventInput): unknown => {
+  return changesBetween(checkEvent(context.original, context).value, after, (event, field) => {
     const value = event[field];
     const followsStart = field === 'endsAt' || field === 'meetAt' || field === 'deadlineAt';
     return followsStart && value ? toMillis(value) - toMillis(event.startsAt) : value;
-  };
-  const changed = (Object.keys(after) as (keyof EventInput)[]).filter(
-    (field) => compared(after, field) !== compared(before, field),
-  );
-  return Object.fromEntries(changed.map((field) => [field, after[field]]));
+  });
 }

@@ -13,7 +13,7 @@ export function RosterEntryForm({ team, close }: TeamSheetProps): ReactNode {
   const form = useCheckedForm({
     defaultValues: { name: '', birthday: '' },
     check: (values) => checkInput(personInput, values),
-    save: (person) => addRosterEntry(team.id, person),
+    save: (person, { withOpId }) => addRosterEntry(team.id, withOpId(person)),
     onSaved: close,
   });
   return (

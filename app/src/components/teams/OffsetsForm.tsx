@@ -25,7 +25,7 @@ export function OffsetsForm({ team, close }: TeamSheetProps): ReactNode {
         defaultDeadlineHours: hoursIn(typed.defaultDeadlineHours),
         reminderHours: hoursIn(typed.reminderHours),
       }),
-    save: (offsets) => updateTeam(team.id, offsets),
+    save: (_, { changes }) => updateTeam(team.id, changes),
     onSaved: close,
   });
   const bindHours = (name: keyof typeof form.values): Omit<FieldProps<string>, 'label'> => {

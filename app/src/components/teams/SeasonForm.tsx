@@ -47,7 +47,7 @@ export function SeasonForm({
   const form = useCheckedForm({
     defaultValues: { name, startDate, endDate },
     check: (values) => checkInput(seasonInput, values),
-    save: (input) => (saved ? updateSeason(saved.id, input) : createSeason(team.id, input)),
+    save: (input, { changes }) => (saved ? updateSeason(saved.id, changes) : createSeason(team.id, input)),
     onSaved: close,
   });
   return (

@@ -11,8 +11,8 @@ export function TeamDetailsForm({ team, close }: TeamSheetProps): ReactNode {
     defaultValues: { name: team.name, sport: team.sport, timeZone: team.timeZone, logo: null },
     fieldNames: { file: 'logo' },
     check: (values) => checkInput(teamInput, values),
-    save: async (details, { logo }) => {
-      const changed = await updateTeam(team.id, details);
+    save: async (_, { values: { logo }, changes }) => {
+      const changed = await updateTeam(team.id, changes);
       return logo ? uploadLogo(team.id, logo) : changed;
     },
     onSaved: close,

@@ -63,11 +63,11 @@ function AbsenceForm({ people, editing }: AbsenceFormProps): ReactNode {
       today,
     ),
     check: checkAbsence,
-    async save(input, { memberIds }) {
-      if (absence) return updateAbsence(absence.id, input);
-      const { unsavedIds, report } = await addForEach(among(memberIds), input);
+    async save(input, { values: { memberIds }, changes, withOpId }) {
+      if (absence) return updateAbsence(absence.id, changes);
+      const { unsavedIds, report } = await addForEach(among(memberIds), input, withOpId);
       if (unsavedIds.length === 0) return true;
-      // Another try must not add a second absence for those who were saved.
+      // Another try, perhaps with other days, is for the others alone.
       form.change({ memberIds: unsavedIds });
       throw new WordedFailure(report);
     },

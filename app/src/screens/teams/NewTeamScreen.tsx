@@ -21,9 +21,9 @@ export function NewTeamScreen(): ReactNode {
   const form = useCheckedForm<TeamValues, TeamInput, Team>({
     defaultValues: { name: '', sport: '', timeZone: deviceTimeZone(), logo: null },
     check: (values) => checkInput(teamInput, values),
-    save: async (input, { logo }) => {
-      const team = await createTeam(input);
-      // Failing the form now would invite a second try, and with it a second team.
+    save: async (input, { values: { logo }, withOpId }) => {
+      const team = await createTeam(withOpId(input));
+      // The team exists by now, and its logo can be set later.
       const tellOfLogo = (error: unknown): void =>
         showToast({ text: t('teams.logoFailed', { reason: describeFailure(error) }), failed: true });
       if (logo) await uploadLogo(team.id, logo).catch(tellOfLogo);

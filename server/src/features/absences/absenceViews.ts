@@ -32,6 +32,10 @@ export function selectAbsences(db: Db): SelectQueryBuilder<Tables, 'absences' | 
     .orderBy('absences.id');
 }
 
+export function findAbsence(db: Db, id: string): Promise<StoredAbsence | undefined> {
+  return selectAbsences(db).where('absences.id', '=', id).executeTakeFirst();
+}
+
 /** Teammates see who is away on which days, and not why. */
 export function toAbsence(absence: StoredAbsence, viewer: TeamStanding): Absence {
   return mayActFor(viewer, absence.memberId) ? absence : { ...absence, kind: null, note: null };

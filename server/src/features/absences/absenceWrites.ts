@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   type Absence,
   type AbsenceInput,
@@ -10,10 +9,11 @@ import { LIMITS } from '@attendance/core/rules';
 import { sql } from 'kysely';
 import type { TeamWrite } from '../../access/teamAccess';
 import type { Db } from '../../db/db';
+import { newRowId } from '../../db/newRowId';
 import { prepared } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import { found, invalidInput, refuseFaults } from '../../http/refusal';
-import type { StoredAbsence } from './absenceViews';
+import { findAbsence, type StoredAbsence } from './absenceViews';
 import { applyAbsenceChange } from './consequences';
 
 export interface Absentee {
@@ -47,10 +47,13 @@ function toRow({ from, to, ...absence }: StoredAbsence): Row<'absences'> {
 export async function addAbsence(
   write: TeamWrite,
   absentee: Absentee,
-  { replaceAnswers, ...input }: AbsenceInput,
+  { opId, replaceAnswers, ...input }: AbsenceInput,
 ): Promise<Absence> {
+  const { id, repeated } = await newRowId(write, { table: 'absences', ownerId: input.memberId, opId });
+  // The second try may answer "Set these to Out too?" differently.
+  if (repeated) return editAbsence(write, found(await findAbsence(write.db, id)), { replaceAnswers });
   refuseOneTooMany(absentee);
-  const absence = { id: randomUUID(), teamId: write.team.id, note: null, weekdays: null, ...input };
+  const absence = { id, teamId: write.team.id, note: null, weekdays: null, ...input };
   await write.db.insertInto('absences').values(toRow(absence)).execute();
   await applyAbsenceChange(write, {
     memberId: absence.memberId,

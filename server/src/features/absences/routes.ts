@@ -11,13 +11,13 @@ import { readTeam, type WriteRules, writeTeam } from '../../access/teamAccess';
 import { type Feature, idParams, noContent } from '../../http/api';
 import { found, Refusal } from '../../http/refusal';
 import { loadMember } from '../members/memberViews';
-import { listAbsences, selectAbsences, type StoredAbsence, viewSchedule } from './absenceViews';
+import { findAbsence, listAbsences, type StoredAbsence, viewSchedule } from './absenceViews';
 import { addAbsence, deleteAbsence, editAbsence, loadAbsentee } from './absenceWrites';
 
 function storedAbsence(id: string, newMemberId?: string): WriteRules<StoredAbsence> {
   return {
     target: ['absences', id],
-    load: (db) => selectAbsences(db).where('absences.id', '=', id).executeTakeFirst(),
+    load: (db) => findAbsence(db, id),
     allow: ({ standing }, { memberId }) =>
       mayActFor(standing, memberId) && mayActFor(standing, newMemberId ?? memberId),
   };

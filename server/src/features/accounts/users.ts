@@ -50,13 +50,13 @@ export interface Profile {
   photoId: string | null;
 }
 
-/** Nobody enters a team before giving a name and an age. The lock keeps the profile as read until the commit. */
+/** Nobody enters a team before giving a name and an age. Locks the user until the commit. */
 export async function requireProfile(db: Db, userId: string): Promise<Profile> {
   const user = await db
     .selectFrom('users')
     .select(['name', 'birthday', 'photoId'])
     .where('id', '=', userId)
-    .forShare()
+    .forNoKeyUpdate()
     .executeTakeFirst();
   if (!user) throw new Refusal('signed_out');
   const { name, birthday, photoId } = user;

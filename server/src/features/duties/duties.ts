@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Duty, DutyInput, DutyPatch } from '@attendance/core/contract';
 import { mayActFor } from '@attendance/core/rules';
 import type { TeamAccess, TeamWrite } from '../../access/teamAccess';
 import type { Db } from '../../db/db';
+import { newRowId } from '../../db/newRowId';
 import type { Row } from '../../db/tables';
 import { found, Refusal } from '../../http/refusal';
 import { standingOf } from '../answers/standing';
@@ -37,13 +37,18 @@ async function announce({ db, live, team }: TeamWrite, eventId: string, dutyId: 
   return found((await loadDuties(db, eventId)).find(({ id }) => id === dutyId));
 }
 
-export async function addDuty(write: TeamWrite, eventId: string, input: DutyInput): Promise<Duty> {
+export async function addDuty(
+  write: TeamWrite,
+  eventId: string,
+  { opId, ...input }: DutyInput,
+): Promise<Duty> {
   await refuseOutsider(write, input.assigneeMemberId);
-  const id = randomUUID();
-  await write.db
-    .insertInto('duties')
-    .values({ ...input, id, eventId, teamId: write.team.id })
-    .execute();
+  const { id, repeated } = await newRowId(write, { table: 'duties', ownerId: eventId, opId });
+  if (!repeated)
+    await write.db
+      .insertInto('duties')
+      .values({ ...input, id, eventId, teamId: write.team.id })
+      .execute();
   return announce(write, eventId, id);
 }
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { fault } from '@attendance/core/contract';
 import { daysTouched, LIMITS } from '@attendance/core/rules';
 import { sql } from 'kysely';
@@ -12,6 +11,7 @@ export type StoredEvent = Row<'events'>;
 
 export type NewEvent = Pick<
   StoredEvent,
+  | 'id'
   | 'seriesId'
   | 'type'
   | 'title'
@@ -32,12 +32,8 @@ function dated<E extends { id: string; startsAt: Instant; endsAt: Instant }>(
   return { ...event, firstDay: from, lastDay: to };
 }
 
-/** Returns the new ids. `limitField` is the field to blame when the team would have too many events. */
-export async function insertEvents(
-  write: TeamWrite,
-  events: NewEvent[],
-  limitField: string,
-): Promise<string[]> {
+/** `limitField` is the field to blame when the team would have too many events. */
+export async function insertEvents(write: TeamWrite, events: NewEvent[], limitField: string): Promise<void> {
   const { db, team, live } = write;
   const { count } = await db
     .selectFrom('events')
@@ -47,12 +43,14 @@ export async function insertEvents(
   if (count + events.length > LIMITS.eventsPerTeam)
     throw invalidInput({ [limitField]: fault('too_many_events', LIMITS.eventsPerTeam) });
 
-  const rows = events.map((event) => dated({ ...event, id: randomUUID(), teamId: team.id }, team.timeZone));
-  const ids = rows.map((row) => row.id);
+  const rows = events.map((event) => dated({ ...event, teamId: team.id }, team.timeZone));
   await insertRows(db, 'events', rows);
   await reconcileAbsences(write, rows);
-  live.changed('event.changed', team.id, ids);
-  return ids;
+  live.changed(
+    'event.changed',
+    team.id,
+    rows.map((row) => row.id),
+  );
 }
 
 /** `moved` says whether any start or end changed. */

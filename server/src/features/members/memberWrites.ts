@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { fault, type Member, type PersonInput } from '@attendance/core/contract';
+import { fault, type Member, type RosterEntryInput } from '@attendance/core/contract';
 import { dayIn, LIMITS, type MemberRole, relationTo } from '@attendance/core/rules';
 import { sql } from 'kysely';
 import type { TeamWrite } from '../../access/teamAccess';
 import { loadTeamUsers } from '../../access/teamUsers';
 import type { Db } from '../../db/db';
+import { newRowId } from '../../db/newRowId';
 import { invalidInput, Refusal } from '../../http/refusal';
 import { dissolveParentsCars } from '../carpools/dissolveCars';
 import { deactivateMembers, withAccessLoss } from './leaving';
@@ -34,10 +34,14 @@ async function barFromTeamLink({ db, team }: TeamWrite, userIds: string[]): Prom
   );
 }
 
-export async function addRosterEntry(write: TeamWrite, person: PersonInput): Promise<Member> {
+export async function addRosterEntry(
+  write: TeamWrite,
+  { opId, ...person }: RosterEntryInput,
+): Promise<Member> {
   const { db, now, team, live } = write;
   if (person.birthday > dayIn(now, team.timeZone)) throw invalidInput({ birthday: 'in_the_future' });
-  const id = randomUUID();
+  const { id, repeated } = await newRowId(write, { table: 'members', ownerId: team.id, opId });
+  if (repeated) return viewMember(write, id);
   await db
     .insertInto('members')
     .values({ ...person, id, teamId: team.id, joinedAt: now })

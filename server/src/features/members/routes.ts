@@ -1,4 +1,4 @@
-import { idField, listOf, memberPatch, memberShape, personInput } from '@attendance/core/contract';
+import { idField, listOf, memberPatch, memberShape, rosterEntryInput } from '@attendance/core/contract';
 import { mayActFor, ownMemberIds } from '@attendance/core/rules';
 import { coachesOnly, readTeam, writeTeam } from '../../access/teamAccess';
 import { type Feature, idParams, noContent } from '../../http/api';
@@ -26,7 +26,7 @@ export const memberRoutes: Feature = (api, context) => {
       schema: {
         summary: 'Add a roster entry without an account (coach)',
         params: idParams,
-        body: personInput,
+        body: rosterEntryInput,
         response: { 201: memberShape },
       },
     },

@@ -4,6 +4,7 @@ import { DAY_MS, toInstant, toMillis, TRIAL_DAYS } from '@attendance/core/rules'
 import type { Updateable } from 'kysely';
 import { loadAccess, type TeamWrite } from '../../access/teamAccess';
 import { loadTeamUsers, userIdsOf } from '../../access/teamUsers';
+import { newRowId } from '../../db/newRowId';
 import type { Tables } from '../../db/tables';
 import type { Write } from '../../db/transact';
 import { newInviteCode } from '../../services/secrets';
@@ -11,10 +12,12 @@ import { requireProfile } from '../accounts/users';
 import { redateEvents } from '../events/eventStore';
 import { viewTeam } from './teamViews';
 
-export async function createTeam(write: Write, userId: string, input: TeamInput): Promise<Team> {
+export async function createTeam(write: Write, userId: string, { opId, ...input }: TeamInput): Promise<Team> {
   const { db, now, live } = write;
   const profile = await requireProfile(db, userId);
-  const id = randomUUID();
+  const { id, repeated } = await newRowId({ db, userId }, { table: 'teams', ownerId: userId, opId });
+  const view = async (): Promise<Team> => viewTeam(await loadAccess(write, userId, ['teams', id]));
+  if (repeated) return view();
   const trialEndsAt = toInstant(toMillis(now) + TRIAL_DAYS * DAY_MS);
   await db
     .insertInto('teams')
@@ -25,7 +28,7 @@ export async function createTeam(write: Write, userId: string, input: TeamInput)
     .values({ ...profile, id: randomUUID(), teamId: id, userId, role: 'coach', joinedAt: now })
     .execute();
   live.access('gained', id, [userId]);
-  return viewTeam(await loadAccess(write, userId, ['teams', id]));
+  return view();
 }
 
 /** Stores and announces the change, and returns the write as it sees the team from now on. */
