@@ -7,6 +7,7 @@ export const NOTICE_KINDS = [
   'late_absence',
   'event_changed',
   'event_cancelled',
+  'event_restored',
   'car_dissolved',
   'member_linked',
 ] as const;

@@ -63,7 +63,7 @@ export const editor = bothLanguages(
     restore: {
       action: 'Restore event',
       title: 'Restore this event?',
-      text: 'It takes place again, with the answers given so far.',
+      text: 'It takes place again, with the answers given so far. Those who answered are told.',
       done: {
         this: 'Event restored.',
         following: 'Events restored.',
@@ -145,7 +145,7 @@ export const editor = bothLanguages(
     restore: {
       action: 'Termin wiederherstellen',
       title: 'Termin wiederherstellen?',
-      text: 'Er findet wieder statt, mit den bisherigen Antworten.',
+      text: 'Er findet wieder statt, mit den bisherigen Antworten. Wer geantwortet hat, wird benachrichtigt.',
       done: {
         this: 'Termin wiederhergestellt.',
         following: 'Termine wiederhergestellt.',

@@ -17,13 +17,15 @@ const NEWSWORTHY = ['startsAt', 'endsAt', 'meetAt', 'place'] as const;
 function kindOfNews({ before, after }: EventChange, now: Instant): NoticeKind | null {
   if (isOver(before, now) && isOver(after ?? before, now)) return null;
   if (after === null || after.cancelled) return before.cancelled ? null : 'event_cancelled';
+  if (before.cancelled) return 'event_restored';
   return NEWSWORTHY.some((field) => before[field] !== after[field]) ? 'event_changed' : null;
 }
 
 const lengthOf = (event: StoredEvent): number => toMillis(event.endsAt) - toMillis(event.startsAt);
 
-/** An end that only moved along with the start is no news. */
+/** An end that only moved along with the start is no news. Changes made while it was cancelled went untold. */
 function newsBesidesStart(before: StoredEvent, after: StoredEvent): NoticeDetails {
+  if (before.cancelled) return { place: after.place || undefined, meetAt: after.meetAt ?? undefined };
   return {
     place: after.place === before.place ? undefined : after.place,
     meetAt: after.meetAt === before.meetAt ? undefined : (after.meetAt ?? after.startsAt),

@@ -171,6 +171,23 @@ describe('those who answered', () => {
     expect(await noticesOf(f.coach)).toEqual([]);
   });
 
+  test('hear that a cancelled event is back on, with its time and place as they are now', async () => {
+    await answer(f.mother, f.match, f.kim, 'in');
+    await edit(f.match, { cancelled: true });
+    await edit(f.match, { place: 'Hall', meetAt: berlin('2027-05-15 09:15') });
+    await edit(f.match, { cancelled: false });
+    await edit(f.match, { cancelled: false });
+    const notices = await noticesOf(f.mother);
+    expect(notices).toMatchObject([
+      { kind: 'event_restored', eventId: f.match.id },
+      { kind: 'event_cancelled' },
+    ]);
+    expect(notices[0].text).toMatch(
+      /^Back on: Match \(Sat,? 15 May.* 10:00\)\. Meet: 09:15\. Place: Hall\.$/,
+    );
+    expect(await noticesOf(f.teammate)).toEqual([]);
+  });
+
   test('hear nothing of a correction to an event that is over', async () => {
     await answer(f.mother, f.tuesday, f.kim, 'in');
     server.clock.set(berlin('2027-05-20 12:00'));

@@ -49,6 +49,8 @@ const WORDINGS: Record<Language, Wording> = {
           ? `New time: ${event}.${times}`
           : `Changed: ${event}.${times} Place: ${place || 'not set'}.`,
       event_cancelled: ({ event }) => `Cancelled: ${event}.`,
+      event_restored: ({ event, place, times }) =>
+        `Back on: ${event}.${times}${place ? ` Place: ${place}.` : ''}`,
       car_dissolved: ({ names, event }) => `The ride for ${names} is off: ${event}.`,
       member_linked: ({ actor, names, linkedAs }) =>
         linkedAs === 'self'
@@ -72,6 +74,8 @@ const WORDINGS: Record<Language, Wording> = {
           ? `Neue Zeit: ${event}.${times}`
           : `Geändert: ${event}.${times} Ort: ${place || 'offen'}.`,
       event_cancelled: ({ event }) => `Abgesagt: ${event}.`,
+      event_restored: ({ event, place, times }) =>
+        `Findet doch statt: ${event}.${times}${place ? ` Ort: ${place}.` : ''}`,
       car_dissolved: ({ names, event }) => `Die Mitfahrt für ${names} fällt aus: ${event}.`,
       member_linked: ({ actor, names, linkedAs }) =>
         linkedAs === 'self'
