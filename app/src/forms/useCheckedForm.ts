@@ -6,10 +6,12 @@ import { refusalOf } from '../api/failure';
 import { rememberOpIds, type WithOpId } from '../api/opIds';
 import { describeFailure, describeFault } from '../i18n/failures';
 import { refresh } from '../queries/queryClient';
-import { changesBetween } from './changesBetween';
+import { changesSince } from './changesSince';
 
 export interface Submission<Values, Input> {
   values: Values;
+  /** What the server may hold: the form as it opened, and each try that failed, since only its reply may be lost. */
+  earlier: (Input | undefined)[];
   /** For an edit, which must leave alone what someone else changed while the form was open. */
   changes: Partial<Input>;
   /** For a request that creates something. */
@@ -54,14 +56,7 @@ export function useCheckedForm<Values extends object, Input extends object, Resu
   const [faults, setFaults] = useState<FieldFaults>({});
   const [failure, setFailure] = useState<string | null>(null);
   const saved = useRef(false);
-  const tried = useRef<Input[]>([]);
-
-  // A try that seemed to fail may have been stored, so a field that was put back since counts as changed.
-  const changesIn = (input: Input): Partial<Input> =>
-    [setup.check(defaultValues).value, ...tried.current].reduce<Partial<Input>>(
-      (changes, before) => ({ ...changes, ...changesBetween(before, input) }),
-      {},
-    );
+  const failedTries = useRef<Input[]>([]);
 
   const showFaults = (found: FieldFaults): void => {
     const named = Object.entries(found).map(
@@ -79,14 +74,15 @@ export function useCheckedForm<Values extends object, Input extends object, Resu
       if (checked.faults) return showFaults(checked.faults);
       setFailure(null);
       try {
-        const changes = changesIn(checked.value);
-        tried.current.push(checked.value);
-        const result = await setup.save(checked.value, { values, changes, withOpId });
+        const earlier = [setup.check(defaultValues).value, ...failedTries.current];
+        const changes = changesSince(earlier, checked.value);
+        const result = await setup.save(checked.value, { values, earlier, changes, withOpId });
         if (result === null) return;
         saved.current = true;
         void refresh();
         setup.onSaved?.(result);
       } catch (error) {
+        failedTries.current.push(checked.value);
         const fields = refusalOf(error)?.fields;
         if (fields) showFaults(fields);
         else setFailure(describeFailure(error));

@@ -38,11 +38,11 @@ export function EventForm({ title, draft, event, children }: EventFormProps): Re
 
   const save = async (
     request: DraftRequest,
-    { values, withOpId }: Submission<EventDraft, DraftRequest>,
+    { values, earlier, withOpId }: Submission<EventDraft, DraftRequest>,
   ): Promise<Toast | null> => {
     if ('series' in request) return saveSeries(team.id, withOpId(request.series));
     if (event) {
-      const patch = changedFields(request.event, { team, now, original });
+      const patch = changedFields(request.event, earlier);
       return saveChanges(event, patch, values.startDay !== original.startDay);
     }
     await createEvent(team.id, withOpId(request.event));

@@ -19,7 +19,7 @@ import {
   toMillis,
   weekdayOf,
 } from '@attendance/core/rules';
-import { changesBetween } from '../../forms/changesBetween';
+import { changesSince } from '../../forms/changesSince';
 import { deadlineChoice, type EditorContext } from './draftDeadline';
 import { type EventDraft, instantOf } from './eventDraft';
 
@@ -128,8 +128,9 @@ export function checkDraft(draft: EventDraft, context: EditorContext): Checked<D
  * Only what the coach changed, so that later events of a series keep what is their own. An end, meeting time
  * or deadline that merely moved along with the start is left for the server to move.
  */
-export function changedFields(after: EventInput, context: Required<EditorContext>): EventPatch {
-  return changesBetween(checkEvent(context.original, context).value, after, (event, field) => {
+export function changedFields(after: EventInput, earlier: (DraftRequest | undefined)[]): EventPatch {
+  const events = earlier.map((request) => (request && 'event' in request ? request.event : undefined));
+  return changesSince(events, after, (event, field) => {
     const value = event[field];
     const followsStart = field === 'endsAt' || field === 'meetAt' || field === 'deadlineAt';
     return followsStart && value ? toMillis(value) - toMillis(event.startsAt) : value;

@@ -19,9 +19,10 @@ const training = {
 const original = draftOf(training, team);
 const moved = (draft, start) => ({ ...draft, ...withStart(draft, start) });
 
-function patchFor(draft, at = now) {
+function patchFor(draft, at = now, failedTries = []) {
   const context = { team, now: at, original };
-  return changedFields(checkDraft(draft, context).value.event, context);
+  const requestOf = (each) => checkDraft(each, context).value;
+  return changedFields(requestOf(draft).event, [original, ...failedTries].map(requestOf));
 }
 
 test('a new event starts as the next training does, and a match does not inherit its place', () => {
@@ -52,6 +53,10 @@ test('only what was changed is sent', () => {
   expect(patchFor(original)).toEqual({});
   expect(patchFor({ ...original, place: ' Hall ', meets: false })).toEqual({ place: 'Hall', meetAt: null });
   expect(patchFor(moved(original, { startTime: '19:00' }))).toEqual({ startsAt: '2027-05-11T17:00:00.000Z' });
+});
+
+test('a field that is put back after a failed try is sent, in case that try was stored', () => {
+  expect(patchFor(original, now, [{ ...original, place: 'Hall' }])).toEqual({ place: 'Pitch' });
 });
 
 test('an end that stays while the start moves is sent too', () => {
