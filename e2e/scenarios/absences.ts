@@ -206,6 +206,16 @@ export const scenarios = [
     },
   ),
 
+  scenario('in a read-only team the form says so before a child is chosen', async ({ ui, world }) => {
+    const { team, coach } = await world.team();
+    const mother = await world.parent(team, ['Kim', 'Lou']);
+    await coach.call('POST', `/teams/${team.id}/subscription/lapse`);
+    await enterTeam(ui, mother, team);
+    await ui.tap('Add absence');
+    await ui.seeControl('Kim', { checked: false });
+    await ui.seeControl('Save', { disabled: true });
+  }),
+
   scenario('a coach records an absence for a player, and bad input is named and kept', async (stage) => {
     const { ui, world } = stage;
     const { team, coach, standing } = await week(stage);

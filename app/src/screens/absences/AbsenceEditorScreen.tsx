@@ -85,7 +85,9 @@ function AbsenceForm({ people, editing }: AbsenceFormProps): ReactNode {
   const chosen = among(form.values.memberIds);
   const preview = useAbsencePreview(chosen, absence, form.values);
   // With people from several teams, a read-only one is reported for its person after saving the rest.
-  const [onlyTeam, ...otherTeams] = new Set(chosen.map((person) => person.team));
+  const [onlyTeam, ...otherTeams] = new Set(
+    (chosen.length > 0 ? chosen : people).map((person) => person.team),
+  );
   const blockedBy = useWriteBlock(otherTeams.length > 0 ? undefined : onlyTeam);
   const kinds = ABSENCE_KINDS.map((value) => ({ value, label: kindText(value), icon: KIND_ICONS[value] }));
   const member = editing?.person.member;
