@@ -45,13 +45,30 @@ test('a series that is saved again after a lost reply exists once', async ({ ui,
   expect(await listed('events')).toHaveLength(12);
 });
 
-test('a field that is put back after a lost reply is put back on the server', async ({ ui, world, page }) => {
+/** With the socket blocked, so that the form hears nothing of what the server holds. */
+async function editingHoliday({ ui, world }: Stage, page: Page) {
+  await page.routeWebSocket('**/live', (socket) => socket.close());
   const { team, coach, listed } = await coachOnHome({ ui, world });
   const holiday = { memberId: coach.memberId, from: world.day(3), to: world.day(5), kind: 'holiday' };
-  await coach.call('POST', `/teams/${team.id}/absences`, holiday);
+  const { id } = await coach.call('POST', `/teams/${team.id}/absences`, holiday);
   await ui.tap('Absences');
   await ui.tap('Mine');
   await ui.tap(/^Edit: /);
+  await ui.seeControl('Save', { disabled: false });
+  return { coach, id, holiday, listed };
+}
+
+test('an edit leaves alone what someone else changed unheard', async ({ ui, world, page }) => {
+  const { coach, id, listed } = await editingHoliday({ ui, world }, page);
+  await ui.type('Note (optional)', 'At the seaside');
+  await coach.call('PATCH', `/absences/${id}`, { to: world.day(4) });
+  await ui.tap('Save');
+  await ui.see('Absence saved');
+  expect(await listed('absences')).toMatchObject([{ to: world.day(4), note: 'At the seaside' }]);
+});
+
+test('a field that is put back after a lost reply is put back on the server', async ({ ui, world, page }) => {
+  const { holiday, listed } = await editingHoliday({ ui, world }, page);
   await ui.pick('Last day', world.day(9));
   await tapAndLoseReply(ui, page, 'Save');
   expect(await listed('absences')).toMatchObject([{ to: world.day(9) }]);

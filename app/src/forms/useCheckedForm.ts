@@ -1,7 +1,7 @@
 import type { Checked, FieldFaults } from '@attendance/core/contract';
 import { useForm, useStore } from '@tanstack/react-form';
 import { t } from 'i18next';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { refusalOf } from '../api/failure';
 import { rememberOpIds, type WithOpId } from '../api/opIds';
 import { describeFailure, describeFault } from '../i18n/failures';
@@ -10,7 +10,7 @@ import { changesSince } from './changesSince';
 
 export interface Submission<Values, Input> {
   values: Values;
-  /** What the server may hold: the form as it opened, and each try that failed, since only its reply may be lost. */
+  /** What the server may hold: the default values, and each try that failed, since only its reply may be lost. */
   earlier: (Input | undefined)[];
   /** For an edit, which must leave alone what someone else changed while the form was open. */
   changes: Partial<Input>;
@@ -19,6 +19,7 @@ export interface Submission<Values, Input> {
 }
 
 interface FormSetup<Values, Input, Result> {
+  /** When these change, as when someone else edits the same thing, the fields that were not touched follow. */
   defaultValues: Values;
   /** Turns what was typed into the request, with `checkInput` and the contract's schema. */
   check(values: Values): Checked<Input>;
@@ -51,11 +52,13 @@ export interface CheckedForm<Values> {
 export function useCheckedForm<Values extends object, Input extends object, Result>(
   setup: FormSetup<Values, Input, Result>,
 ): CheckedForm<Values> {
-  const [defaultValues] = useState(setup.defaultValues);
+  const { defaultValues } = setup;
+  const [firstValues] = useState(defaultValues);
   const [withOpId] = useState(rememberOpIds);
   const [faults, setFaults] = useState<FieldFaults>({});
   const [failure, setFailure] = useState<string | null>(null);
   const saved = useRef(false);
+  const touched = useRef(new Set<string>());
   const failedTries = useRef<Input[]>([]);
 
   const showFaults = (found: FieldFaults): void => {
@@ -68,7 +71,7 @@ export function useCheckedForm<Values extends object, Input extends object, Resu
   };
 
   const form = useForm({
-    defaultValues,
+    defaultValues: firstValues,
     onSubmit: async ({ value: values }) => {
       const checked = setup.check(values);
       if (checked.faults) return showFaults(checked.faults);
@@ -92,8 +95,18 @@ export function useCheckedForm<Values extends object, Input extends object, Resu
   const values = useStore(form.store, (state) => state.values);
   const saving = useStore(form.store, (state) => state.isSubmitting);
 
+  const defaultsJson = JSON.stringify(defaultValues);
+  useEffect(() => {
+    const news = changesSince([form.state.values], JSON.parse(defaultsJson) as Values);
+    for (const [name, value] of Object.entries(news))
+      if (!touched.current.has(name)) form.setFieldValue(name as never, value as never);
+  }, [form, defaultsJson]);
+
   const change = (changes: Partial<Values>): void => {
-    for (const [name, value] of Object.entries(changes)) form.setFieldValue(name as never, value as never);
+    for (const [name, value] of Object.entries(changes)) {
+      touched.current.add(name);
+      form.setFieldValue(name as never, value as never);
+    }
     saved.current = false;
     // A fault between two fields may be mended in either, so all are checked again.
     const stillFaulty = Object.keys(faults).length > 0 && setup.check({ ...values, ...changes }).faults;
@@ -115,7 +128,7 @@ export function useCheckedForm<Values extends object, Input extends object, Resu
     failure,
     submit: () => void (form.state.isSubmitting || form.handleSubmit()),
     saving,
-    edited: JSON.stringify(values) !== JSON.stringify(defaultValues),
+    edited: JSON.stringify(values) !== defaultsJson,
     isSaved: () => saved.current,
   };
 }
