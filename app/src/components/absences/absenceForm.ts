@@ -76,6 +76,7 @@ export async function addForEach(
   const refusals: string[] = [];
   for (const { team, member } of people) {
     try {
+      // Outside the `opId`: a second try is the same absence, however it answers "Set these to Out too?".
       await createAbsence(team.id, { ...withOpId({ ...absence, memberId: member.id }), replaceAnswers });
       saved.push(member.name);
     } catch (error) {
